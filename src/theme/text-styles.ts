@@ -1,0 +1,29 @@
+import type { TextStyle } from 'react-native';
+
+import { FONT_FAMILIES } from './fonts';
+
+export const TEXT_STYLES = {
+  largeTitle: {
+    fontFamily: FONT_FAMILIES.serif,
+    fontSize: 30,
+    lineHeight: 39,
+    letterSpacing: -0.6,
+  },
+  title: { fontFamily: FONT_FAMILIES.serif, fontSize: 22, lineHeight: 29, letterSpacing: -0.3 },
+  heading: { fontFamily: FONT_FAMILIES.serif, fontSize: 19, lineHeight: 25, letterSpacing: -0.2 },
+  body: { fontFamily: FONT_FAMILIES.sans, fontSize: 16, lineHeight: 22 },
+  bodyMedium: { fontFamily: FONT_FAMILIES.sansMedium, fontSize: 16, lineHeight: 22 },
+  button: { fontFamily: FONT_FAMILIES.sansSemiBold, fontSize: 17, lineHeight: 22 },
+  control: { fontFamily: FONT_FAMILIES.sansMedium, fontSize: 14, lineHeight: 19 },
+  caption: { fontFamily: FONT_FAMILIES.sans, fontSize: 13, lineHeight: 18 },
+  label: {
+    fontFamily: FONT_FAMILIES.mono,
+    fontSize: 11,
+    lineHeight: 16,
+    letterSpacing: 1.3,
+    textTransform: 'uppercase',
+  },
+  scale: { fontFamily: FONT_FAMILIES.mono, fontSize: 11, lineHeight: 15 },
+} as const satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof TEXT_STYLES;
