@@ -1,0 +1,17 @@
+/** Over all trackers. */
+export const MAX_READING_COUNT = 50_000;
+export const MAX_NOTE_LENGTH = 280;
+
+/** Every timestamp is in the form of `Date.prototype.toISOString`, so text order is time order. */
+export type Reading = {
+  id: string;
+  trackerId: string;
+  /** In the base unit of the tracker's category. */
+  valueBase: number;
+  takenAt: string;
+  /** Minutes east of UTC at `takenAt`, where the reading was taken: 60 in London in July. */
+  utcOffsetMinutes: number;
+  note: string;
+  createdAt: string;
+  updatedAt: string;
+};

@@ -1,0 +1,103 @@
+import type { UnitDefinition } from '../unit-definition';
+
+const BIT = 1 / 8;
+
+/** Base unit: byte. */
+export const DATA_UNITS = {
+  bit: {
+    symbol: 'bit',
+    name: 'Bits',
+    singularName: 'Bit',
+    system: 'other',
+    rulerStep: 1,
+    factor: BIT,
+  },
+  byte: {
+    symbol: 'B',
+    name: 'Bytes',
+    singularName: 'Byte',
+    system: 'other',
+    rulerStep: 1,
+    factor: 1,
+  },
+  kilobyte: {
+    symbol: 'kB',
+    name: 'Kilobytes',
+    singularName: 'Kilobyte',
+    system: 'metric',
+    rulerStep: 1,
+    factor: 1e3,
+  },
+  megabyte: {
+    symbol: 'MB',
+    name: 'Megabytes',
+    singularName: 'Megabyte',
+    system: 'metric',
+    rulerStep: 1,
+    factor: 1e6,
+  },
+  gigabyte: {
+    symbol: 'GB',
+    name: 'Gigabytes',
+    singularName: 'Gigabyte',
+    system: 'metric',
+    rulerStep: 1,
+    factor: 1e9,
+  },
+  terabyte: {
+    symbol: 'TB',
+    name: 'Terabytes',
+    singularName: 'Terabyte',
+    system: 'metric',
+    rulerStep: 0.1,
+    factor: 1e12,
+  },
+  kibibyte: {
+    symbol: 'KiB',
+    name: 'Kibibytes',
+    singularName: 'Kibibyte',
+    system: 'other',
+    rulerStep: 1,
+    factor: 2 ** 10,
+  },
+  mebibyte: {
+    symbol: 'MiB',
+    name: 'Mebibytes',
+    singularName: 'Mebibyte',
+    system: 'other',
+    rulerStep: 1,
+    factor: 2 ** 20,
+  },
+  gibibyte: {
+    symbol: 'GiB',
+    name: 'Gibibytes',
+    singularName: 'Gibibyte',
+    system: 'other',
+    rulerStep: 1,
+    factor: 2 ** 30,
+  },
+  tebibyte: {
+    symbol: 'TiB',
+    name: 'Tebibytes',
+    singularName: 'Tebibyte',
+    system: 'other',
+    rulerStep: 0.1,
+    factor: 2 ** 40,
+  },
+  megabit: {
+    symbol: 'Mbit',
+    name: 'Megabits',
+    singularName: 'Megabit',
+    system: 'metric',
+    rulerStep: 1,
+    factor: 1e6 * BIT,
+  },
+  gigabit: {
+    symbol: 'Gbit',
+    name: 'Gigabits',
+    singularName: 'Gigabit',
+    system: 'metric',
+    rulerStep: 0.1,
+    factor: 1e9 * BIT,
+  },
+} satisfies Record<string, UnitDefinition>;
