@@ -9,25 +9,29 @@ const RULER_PATH = buildRectPath({ x: -13, y: -132, width: 26, height: 132, radi
 const TOOLBOX_PATH = 'M54 148h192v54a8 8 0 0 1-8 8H62a8 8 0 0 1-8-8z';
 
 const HANDLE: Drawing = [
-  { paint: 'paper', path: 'M62 140V70a8 8 0 0 1 8-8h160a8 8 0 0 1 8 8v70h-9V71H71v69z' },
-  { paint: 'brass', path: buildRectPath({ x: 124, y: 58, width: 52, height: 17, radius: 6 }) },
+  {
+    paint: 'paper',
+    path: 'M62 140V58a18 18 0 0 1 18-18h140a18 18 0 0 1 18 18v82h-9V58a9 9 0 0 0-9-9H80a9 9 0 0 0-9 9v82z',
+  },
+  { paint: 'brass', path: buildRectPath({ x: 124, y: 36, width: 52, height: 17, radius: 6 }) },
   {
     paint: 'detail',
-    path: buildTickRowPath({ x: 135, y: 58, spacing: 6, tickCount: 6, tickLengths: [17] }),
+    path: buildTickRowPath({ x: 135, y: 36, spacing: 6, tickCount: 6, tickLengths: [17] }),
   },
 ];
 
-const WRENCH: Drawing = transformDrawing('translate(116 160) rotate(-14)', [
+const WRENCH: Drawing = transformDrawing('translate(126 174) rotate(-12)', [
   { paint: 'brass', path: 'M-7 0v-82a21 21 0 0 1-2-39v19l9 5 9-5v-19a21 21 0 0 1-2 39V0z' },
   { paint: 'detail', path: 'M0-72V0' },
 ]);
 
-const SCREWDRIVER: Drawing = transformDrawing('translate(148 160) rotate(3)', [
-  { paint: 'paper', path: 'M-2.5 0v-24h5V0z' + 'M-7-24l2-8-4-6v-30a9 9 0 0 1 18 0v30l-4 6 2 8z' },
-  { paint: 'detail', path: 'M-3-66v24M3-66v24' },
+const SCREWDRIVER: Drawing = transformDrawing('translate(148 143) rotate(3)', [
+  { paint: 'paper', path: 'M-3-30v-28l-3-8 2.5-14h7L6-66l-3 8v28z' },
+  { paint: 'brass', path: 'M-9 0v-24a8 8 0 0 1 8-8h2a8 8 0 0 1 8 8V0z' },
+  { paint: 'detail', path: 'M-3-24V0M3-24V0' },
 ]);
 
-const RULER: Drawing = transformDrawing('translate(180 164) rotate(15)', [
+const RULER: Drawing = transformDrawing('translate(171 188) rotate(15)', [
   { paint: 'paper', path: RULER_PATH },
   {
     paint: 'detail',

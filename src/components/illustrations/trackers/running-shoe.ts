@@ -20,11 +20,13 @@ export const RUNNING_SHOE: Drawing = [
         tickCount: 8,
         tickLengths: [2],
       }) +
-      'M28 29.5l-3.5 4M32 33l-3.5 4M36.5 36l-3.5 4M41 38.5l-3 3.5M5 39c6 0 10 4 11 10M51 42c-3 2-4 5-4 8',
+      'M28 29.5l-3 3M32 33l-2.5 3M36.5 36l-2.5 3M41 38.5l-2.5 3M5 39c6 0 10 4 11 10M51 42c-3 2-4 5-4 8',
   },
-  { paint: 'colorLine', strokeWidth: 2, path: 'M47 19.5l3.5-4.5M21 44.5h12' },
+  { paint: 'colorLine', strokeWidth: 2, path: 'M47 19.5l3.5-4.5M22.5 44.5l3.5-5M28 45.5l3-4' },
   {
     paint: 'brass',
-    path: 'M4 49c20 0 44 4 56.5-1.5C61 53 54 57 46 57H8c-4 0-5-4-4-8z' + 'M44 3.5h6V7h-6z',
+    path:
+      'M4 49c20 0 44 4 56.5-1.5C61 53 54 57 46 57H8c-4 0-5-4-4-8z' +
+      'M43.5 2.5h7v3h-2V8h-3V5.5h-2z',
   },
 ];
