@@ -12,7 +12,7 @@ export type PaintName =
   | 'colorFill'
   | 'accentLine';
 
-export type Layer = {
+type Layer = {
   paint: PaintName;
   /** SVG path data. Shapes that share a paint are joined, since each layer is a native view. */
   path: string;
