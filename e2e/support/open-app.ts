@@ -1,0 +1,59 @@
+import type { Page } from '@playwright/test';
+
+type OpenAppOptions = {
+  /** Path with any of the preview's URL parameters, such as `/settings?fontScale=2`. */
+  route?: string;
+  /** Written before the first load only, so a reload keeps later changes. */
+  storageEntries?: Record<string, string>;
+  /** Start time of the page's clock, as an ISO 8601 string. */
+  now?: string;
+};
+
+const DEFAULT_NOW = '2027-01-09T09:41:00Z';
+/** A development server builds the bundle during the first load. */
+const LOAD_TIMEOUT_MS = 110_000;
+
+function seedStorage(storageEntries: Record<string, string>): void {
+  if (sessionStorage.getItem('isSeeded') === null) {
+    Object.entries(storageEntries).forEach(([key, value]) => localStorage.setItem(key, value));
+    sessionStorage.setItem('isSeeded', 'true');
+  }
+}
+
+// page.clock also replaces requestAnimationFrame and performance.now, which drive the animations.
+function offsetDate(offsetMs: number): void {
+  const getRealTime = Date.now;
+  Date.now = () => getRealTime() + offsetMs;
+  globalThis.Date = new Proxy(Date, {
+    construct: (target, dateArguments, newTarget) =>
+      Reflect.construct(
+        target,
+        dateArguments.length === 0 ? [Date.now()] : dateArguments,
+        newTarget,
+      ),
+  });
+}
+
+/** Reports the home indicator of dev/public/phone-frame.css as a real safe-area inset. */
+async function emulateBottomInset(page: Page): Promise<void> {
+  const hasHomeIndicator = (page.viewportSize()?.height ?? 0) > 700;
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', {
+    insets: { bottom: hasHomeIndicator ? 34 : 0 },
+  });
+}
+
+/** Opens the preview, and resolves when the first screen shows text. Call it once for each page. */
+export async function openApp(
+  page: Page,
+  { route = '/', storageEntries = {}, now = DEFAULT_NOW }: OpenAppOptions = {},
+): Promise<void> {
+  page.on('pageerror', (error) => {
+    throw error;
+  });
+  await emulateBottomInset(page);
+  await page.addInitScript(seedStorage, storageEntries);
+  await page.addInitScript(offsetDate, Date.parse(now) - Date.now());
+  await page.goto(route);
+  await page.locator('#root', { hasText: /\S/ }).waitFor({ timeout: LOAD_TIMEOUT_MS });
+}
