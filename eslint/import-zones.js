@@ -1,0 +1,61 @@
+const { existsSync, readdirSync } = require('node:fs');
+const path = require('node:path');
+
+const FEATURE_DEPENDENCIES = [
+  'domain',
+  'services',
+  'theme',
+  'persistence',
+  'store',
+  'hooks',
+  'components',
+];
+
+/** For each directory of src, the other directories of src that it may import. */
+const ALLOWED_IMPORTS = {
+  domain: [],
+  services: ['domain'],
+  theme: ['domain'],
+  device: ['services'],
+  persistence: ['domain', 'services'],
+  store: ['domain', 'services', 'persistence'],
+  hooks: ['domain', 'services', 'persistence', 'store'],
+  components: ['domain', 'theme'],
+  app: [...FEATURE_DEPENDENCIES, 'features'],
+  'create-app.tsx': [...FEATURE_DEPENDENCIES, 'features'],
+};
+
+function listFeatureNames() {
+  const featuresDirectory = path.join(__dirname, '../src/features');
+  return existsSync(featuresDirectory) ? readdirSync(featuresDirectory) : [];
+}
+
+function createZone(directory, allowedDirectories) {
+  const exceptions = [directory, ...allowedDirectories];
+  return {
+    target: `./src/${directory}`,
+    from: './src',
+    except: exceptions,
+    message: `src/${directory} may import only: ${exceptions.join(', ')}.`,
+  };
+}
+
+const LAYER_ZONES = [
+  ...Object.entries(ALLOWED_IMPORTS).map(([directory, allowedDirectories]) =>
+    createZone(directory, allowedDirectories),
+  ),
+  ...listFeatureNames().map((name) => createZone(`features/${name}`, FEATURE_DEPENDENCIES)),
+  {
+    target: ['./dev', './testing', './e2e', './benchmarks'],
+    from: './src/device',
+    message: 'Only index.ts imports src/device.',
+  },
+];
+
+const TOOLING_ZONE = {
+  target: ['./src', './index.ts'],
+  from: ['./dev', './testing', './e2e', './benchmarks'],
+  message: 'In src, only tests import development tooling.',
+};
+
+module.exports = { LAYER_ZONES, TOOLING_ZONE };
