@@ -1,6 +1,3 @@
-/** Opacity of a category color used as a background behind text of the same color. */
-export const TINT_OPACITY = 0.12;
-
 /** Appends an alpha channel to a 6-digit `hexColor`. `opacity` is from 0 to 1. */
 export function applyOpacity(hexColor: string, opacity: number): string {
   const alphaHex = Math.round(opacity * 255).toString(16);

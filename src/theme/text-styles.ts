@@ -27,3 +27,7 @@ export const TEXT_STYLES = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+export const MAX_FONT_SCALE = 2;
+/** For text in a box that cannot grow: headers, keys, segments and scales. */
+export const MAX_FIXED_LAYOUT_FONT_SCALE = 1.3;

@@ -1,15 +1,16 @@
 import type { DisplayUnit } from '../units/unit-definition';
 import { normalizeFieldTexts } from './normalize-field-texts';
 
+/** Most used first, since a narrow screen scrolls to the last ones. */
 export const COMMON_FRACTIONS = [
-  '1/8',
-  '1/4',
-  '1/3',
-  '3/8',
   '1/2',
-  '5/8',
+  '1/3',
   '2/3',
+  '1/4',
   '3/4',
+  '1/8',
+  '3/8',
+  '5/8',
   '7/8',
 ] as const;
 

@@ -1,0 +1,1 @@
+export { DashboardRedirect as default } from '@/components/screen/dashboard-redirect';

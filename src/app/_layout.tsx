@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+
+import { AppProviders } from '@/features/app-shell/app-providers';
+import { AppStack } from '@/features/app-shell/app-stack';
+
+/** Keeps the dashboard below any route that a link opens. */
+export const unstable_settings = { anchor: 'index' };
+
+export default function RootLayout(): ReactElement {
+  return (
+    <AppProviders>
+      <AppStack />
+    </AppProviders>
+  );
+}

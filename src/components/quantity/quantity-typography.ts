@@ -1,0 +1,90 @@
+import type { TextStyle } from 'react-native';
+
+import type { QuantityPart } from '@/domain/units/formatted-quantity';
+import { FONT_FAMILIES } from '@/theme/fonts';
+
+type QuantityTypography = {
+  numberStyle: TextStyle;
+  fractionStyle: TextStyle;
+  symbolStyle: TextStyle;
+};
+
+type QuantityLayout = {
+  parts: readonly Pick<QuantityPart, 'numberText' | 'displaySymbol'>[];
+  isApproximate: boolean;
+  fontSize: number;
+  /** The user's text size setting. */
+  fontScale: number;
+  maxWidth: number;
+};
+
+export const LINE_HEIGHT_RATIO = 1.2;
+const LETTER_SPACING_RATIO = -0.035;
+const FRACTION_SIZE_RATIO = 0.68;
+const SYMBOL_SIZE_RATIO = 0.4;
+const MIN_SYMBOL_FONT_SIZE = 13;
+/** A value of this size is already larger than body text at 200%, and grows no further. */
+const MAX_SCALED_FONT_SIZE = 40;
+
+// Upper bounds on the advance widths of IBM Plex, in em.
+const DIGIT_WIDTH = 0.6;
+const PUNCTUATION_WIDTH = 0.3;
+const WIDE_LETTER_WIDTH = 0.95;
+
+function estimateWidthInEm(text: string, letterSpacingRatio: number): number {
+  let width = 0;
+  for (const character of text) {
+    if (/[\s.,:’il]/.test(character)) {
+      width += PUNCTUATION_WIDTH;
+    } else {
+      width += /[\da-ln-vx-z/°²³−+≈]/.test(character) ? DIGIT_WIDTH : WIDE_LETTER_WIDTH;
+    }
+  }
+  return width + text.length * letterSpacingRatio;
+}
+
+/**
+ * Shrinks a quantity to fit `maxWidth`. Computing the size from glyph widths takes one render,
+ * and scales the number and its symbol separately, which `adjustsFontSizeToFit` cannot.
+ */
+export function getQuantityTypography({
+  parts,
+  isApproximate,
+  fontSize,
+  fontScale,
+  maxWidth,
+}: QuantityLayout): QuantityTypography {
+  const preferredSize = Math.max(fontSize, Math.min(fontSize * fontScale, MAX_SCALED_FONT_SIZE));
+  const numberText = parts.map((part) => part.numberText).join('');
+  const symbolText = parts.map((part) => ` ${part.displaySymbol}`).join(' ');
+  const numberWidth = estimateWidthInEm(
+    isApproximate ? `≈${numberText}` : numberText,
+    LETTER_SPACING_RATIO,
+  );
+  const symbolWidth = estimateWidthInEm(symbolText, 0);
+
+  const proportionalSize = Math.min(
+    preferredSize,
+    maxWidth / (numberWidth + symbolWidth * SYMBOL_SIZE_RATIO),
+  );
+  const uniformSize = maxWidth / (numberWidth + symbolWidth);
+  const symbolSize = Math.max(
+    proportionalSize * SYMBOL_SIZE_RATIO,
+    Math.min(MIN_SYMBOL_FONT_SIZE * Math.sqrt(fontScale), uniformSize),
+  );
+  const numberSize = Math.max(
+    1,
+    Math.min(preferredSize, (maxWidth - symbolWidth * symbolSize) / numberWidth),
+  );
+
+  return {
+    numberStyle: {
+      fontFamily: FONT_FAMILIES.serif,
+      fontSize: numberSize,
+      lineHeight: Math.ceil(preferredSize * LINE_HEIGHT_RATIO),
+      letterSpacing: numberSize * LETTER_SPACING_RATIO,
+    },
+    fractionStyle: { fontSize: numberSize * FRACTION_SIZE_RATIO, letterSpacing: 0 },
+    symbolStyle: { fontFamily: FONT_FAMILIES.sansMedium, fontSize: symbolSize, letterSpacing: 0 },
+  };
+}

@@ -1,0 +1,28 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+
+import { SCREEN_MARGIN } from '@/theme/metrics';
+import { useTheme } from '@/theme/use-theme';
+
+import { useBottomInset } from '../use-window-layout';
+
+const VERTICAL_PADDING = 10;
+
+/** Holds a screen's main action above the home indicator, or above the keyboard while it is open. */
+export function ActionBar({ children }: { children: ReactNode }): ReactElement {
+  const { colors } = useTheme();
+  const bottomInset = useBottomInset();
+  return (
+    <KeyboardStickyView
+      offset={{ opened: bottomInset - VERTICAL_PADDING }}
+      style={[styles.bar, { paddingBottom: bottomInset, backgroundColor: colors.background }]}
+    >
+      {children}
+    </KeyboardStickyView>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: 4, paddingHorizontal: SCREEN_MARGIN, paddingTop: VERTICAL_PADDING },
+});

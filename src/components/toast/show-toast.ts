@@ -1,0 +1,56 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+export type ToastContent = {
+  message: string;
+  isError?: boolean;
+  action?: { label: string; onPress: () => void };
+};
+
+const CONFIRMATION_DURATION_MS = 2200;
+const ERROR_DURATION_MS = 4500;
+const ACTION_DURATION_MS = 7000;
+
+let activeToast: { content: ToastContent; expiresAtMs: number } | null = null;
+
+function getDurationMs({ action, isError }: ToastContent): number {
+  if (action !== undefined) {
+    return ACTION_DURATION_MS;
+  }
+  return isError ? ERROR_DURATION_MS : CONFIRMATION_DURATION_MS;
+}
+
+/** Shows the active toast in the mounted `ToastHost` for the rest of its duration. */
+export function presentActiveToast(): void {
+  if (activeToast === null || activeToast.expiresAtMs <= Date.now()) {
+    return;
+  }
+  Toast.show({
+    props: activeToast.content,
+    // An action has to be within reach of the thumb; a plain message must not cover the keypad.
+    position: activeToast.content.action === undefined ? 'top' : 'bottom',
+    visibilityTime: activeToast.expiresAtMs - Date.now(),
+    onHide: () => {
+      activeToast = null;
+    },
+  });
+}
+
+/** The toast outlives the screen that showed it, so a sheet can show one and then close. */
+export function showToast(content: ToastContent): void {
+  activeToast = { content, expiresAtMs: Date.now() + getDurationMs(content) };
+  AccessibilityInfo.announceForAccessibility(content.message);
+  presentActiveToast();
+}
+
+export function hideToast(): void {
+  activeToast = null;
+  Toast.hide();
+}
+
+/** Hides the toast first, so that a double tap runs the action once. */
+export function runToastAction(): void {
+  const action = activeToast?.content.action;
+  hideToast();
+  action?.onPress();
+}
