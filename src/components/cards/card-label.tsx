@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { MAX_FONT_SCALE, TEXT_STYLES } from '@/theme/text-styles';
 import type { ColorName } from '@/theme/themes';
 
 import { Text } from '../text';
@@ -11,10 +13,31 @@ type CardLabelProps = {
   maxWidth: number;
 };
 
+const MONO_CHARACTER_WIDTH = 0.6 * TEXT_STYLES.label.fontSize;
+
 export function CardLabel({ children, color, maxWidth }: CardLabelProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const longestWordLength = children
+    .split(' ')
+    .reduce((length, word) => Math.max(length, word.length), 1);
+  const widthPerCharacter = maxWidth / longestWordLength;
+  // The label gives up its letter spacing, and then its scale, before it breaks inside a word.
+  const isCondensed =
+    widthPerCharacter < (MONO_CHARACTER_WIDTH + TEXT_STYLES.label.letterSpacing) * fontScale;
+  const maxScale = Math.max(1, Math.floor((widthPerCharacter / MONO_CHARACTER_WIDTH) * 10) / 10);
   return (
-    <Text variant="label" color={color} numberOfLines={2} style={{ maxWidth }}>
+    <Text
+      variant="label"
+      color={color}
+      numberOfLines={2}
+      maxFontSizeMultiplier={Math.min(maxScale, MAX_FONT_SCALE)}
+      style={[{ maxWidth }, isCondensed && styles.condensed]}
+    >
       {children}
     </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  condensed: { letterSpacing: 0 },
+});

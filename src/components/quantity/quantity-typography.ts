@@ -31,7 +31,7 @@ const DIGIT_WIDTH = 0.6;
 const PUNCTUATION_WIDTH = 0.3;
 const WIDE_LETTER_WIDTH = 0.95;
 
-function estimateWidthInEm(text: string, letterSpacingRatio: number): number {
+export function estimateWidthInEm(text: string, letterSpacingRatio: number): number {
   let width = 0;
   for (const character of text) {
     if (/[\s.,:’il]/.test(character)) {

@@ -113,3 +113,16 @@ export function changeIngredient(
     ? removeIngredient(conversion)
     : addIngredient(conversion, ingredientId);
 }
+
+/** Makes `value` the typed quantity of `side`, as a ruler step does. */
+export function setSideValue(
+  conversion: Conversion,
+  side: ConversionSide,
+  value: number,
+): Conversion {
+  const unitId = getSideUnitId(conversion, side);
+  return {
+    ...conversion,
+    input: { unitId, fieldTexts: createInputFieldTexts(value, getUnit(unitId)) },
+  };
+}

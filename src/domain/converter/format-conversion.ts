@@ -1,6 +1,8 @@
 import { isSameCategory } from '../ingredients/convert-with-ingredient';
+import { getIngredientName } from '../ingredients/ingredients';
 import { getDecimalExponent } from '../numbers/decimal-text';
 import type { FormatOptions } from '../numbers/format-options';
+import { getCategory } from '../units/category';
 import { formatComputedValue, getAutoDecimalCount } from '../units/format-quantity';
 import {
   formatFieldTexts,
@@ -35,4 +37,11 @@ export function formatInUnit(
   }
   const quantity = formatComputedValue(value, unit, formatOptions, getIngredientDecimalCount);
   return { ...quantity, isApproximate: true };
+}
+
+/** The name of the ingredient or, without one, of the category. */
+export function getConversionName(conversion: Conversion, regionCode: string): string {
+  return conversion.ingredientId === null
+    ? getCategory(conversion.categoryId).name
+    : getIngredientName(conversion.ingredientId, regionCode);
 }

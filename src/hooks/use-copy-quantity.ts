@@ -1,0 +1,26 @@
+import { useCallback } from 'react';
+
+import { getClipboardText, type FormattedQuantity } from '@/domain/units/formatted-quantity';
+import { useServices } from '@/services/use-services';
+
+import { useHaptics } from './use-haptics';
+
+type CopyOutcome = { message: string; isError: boolean };
+
+/** Returns a function that copies a quantity and resolves to the content for `showToast`. */
+export function useCopyQuantity(): (quantity: FormattedQuantity) => Promise<CopyOutcome> {
+  const { clipboard } = useServices();
+  const playHaptic = useHaptics();
+  return useCallback(
+    async (quantity) => {
+      try {
+        await clipboard.writeText(getClipboardText(quantity));
+      } catch {
+        return { message: 'Could not copy. Try again.', isError: true };
+      }
+      playHaptic('success');
+      return { message: 'Copied', isError: false };
+    },
+    [clipboard, playHaptic],
+  );
+}
