@@ -15,6 +15,11 @@ export const trackersSlice = createSlice({
         trackers.push(action.payload);
       }
     },
+    /** Ignores a change of category, which would reinterpret the stored readings. */
+    updateTracker: (trackers, { payload }: PayloadAction<Tracker>) =>
+      trackers.map((tracker) =>
+        tracker.id === payload.id && tracker.categoryId === payload.categoryId ? payload : tracker,
+      ),
     deleteTracker: (trackers, action: PayloadAction<{ trackerId: string }>) =>
       trackers.filter(({ id }) => id !== action.payload.trackerId),
   },
@@ -23,10 +28,11 @@ export const trackersSlice = createSlice({
   },
   selectors: {
     selectTrackers: (trackers): Tracker[] => trackers,
+    selectCanAddTracker: (trackers): boolean => trackers.length < MAX_TRACKER_COUNT,
     selectTrackerById: (trackers, trackerId: string): Tracker | undefined =>
       trackers.find(({ id }) => id === trackerId),
   },
 });
 
-export const { addTracker, deleteTracker } = trackersSlice.actions;
-export const { selectTrackers, selectTrackerById } = trackersSlice.selectors;
+export const { addTracker, updateTracker, deleteTracker } = trackersSlice.actions;
+export const { selectTrackers, selectCanAddTracker, selectTrackerById } = trackersSlice.selectors;

@@ -15,3 +15,8 @@ export type Reading = {
   createdAt: string;
   updatedAt: string;
 };
+
+export type ReadingTime = Pick<Reading, 'takenAt' | 'utcOffsetMinutes'>;
+
+/** The part of a reading that a chart draws. */
+export type Measurement = ReadingTime & Pick<Reading, 'valueBase'>;

@@ -9,3 +9,13 @@ export const TRACKER_TYPES = [
 ] as const;
 
 export type TrackerType = (typeof TRACKER_TYPES)[number];
+
+export const TRACKER_TYPE_NAMES: Record<TrackerType, string> = {
+  weight: 'Weight',
+  height: 'Height',
+  waist: 'Waist',
+  distance: 'Distance',
+  temperature: 'Temperature',
+  'run-time': 'Run time',
+  custom: 'Custom',
+};

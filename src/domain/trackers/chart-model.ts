@@ -1,0 +1,110 @@
+import { getChartPeriod, type ChartPeriod, type ChartView } from './chart-period';
+import { downsampleSeries } from './downsample-series';
+import { findExtremes, type Extremes } from './extremes';
+import { getEnclosingInterval, padInterval, type Interval } from './interval';
+import { DAYS_PER_WEEK } from './local-time';
+import type { Projection } from './projection';
+import type { Measurement } from './reading';
+import { computeDailySlope } from './regression';
+import { createPeriodSeries, createSeries, type SeriesPoint } from './series';
+import type { Tracker } from './tracker';
+import { convertToDisplayValue, getDisplayUnit, getMinimumDisplayValue } from './tracker-unit';
+import { createValueAxis, type ValueAxis } from './value-axis';
+
+type ChartRequest = {
+  tracker: Tracker;
+  readings: readonly Measurement[];
+  view: ChartView;
+  today: number;
+  /** Drawn in the current period only. */
+  projection: Projection | null;
+};
+
+export type ChartGoal = { value: number; position: 'on-scale' | 'above' | 'below' };
+
+/** Every value is in the display unit. */
+export type ChartPlot = Extremes & {
+  /** Downsampled, and never empty. */
+  points: SeriesPoint[];
+  readingCount: number;
+  /** Null if the readings span less than a week. */
+  weeklyRate: number | null;
+  projection: Projection | null;
+  goal: ChartGoal | null;
+  days: Interval;
+  valueAxis: ValueAxis;
+};
+
+/** `plot` is null for a period with no readings. */
+export type ChartModel = { period: ChartPeriod; plot: ChartPlot | null };
+
+const MAX_POINT_COUNT = 500;
+/** A goal further than this many heights of the plotted values would flatten their line. */
+const MAX_GOAL_DISTANCE_RATIO = 1.25;
+
+function createViewSeries(request: ChartRequest, period: ChartPeriod): SeriesPoint[] {
+  const { tracker, readings, view } = request;
+  if (view.range === 'all') {
+    return createSeries(readings, tracker);
+  }
+  // The current period has no upper bound: after a flight west, a reading can be dated tomorrow.
+  const lastDay = view.periodIndex === 0 ? Infinity : period.lastDay;
+  return createPeriodSeries(readings, tracker, period.firstDay, lastDay);
+}
+
+function locateGoal(tracker: Tracker, plottedValues: Interval): ChartGoal | null {
+  const value = convertToDisplayValue(tracker.goalValueBase ?? NaN, tracker);
+  if (!Number.isFinite(value)) {
+    return null;
+  }
+  const { minimum, maximum } = padInterval(plottedValues);
+  const maxDistance = (maximum - minimum) * MAX_GOAL_DISTANCE_RATIO;
+  if (value > maximum + maxDistance) {
+    return { value, position: 'above' };
+  }
+  return { value, position: value < minimum - maxDistance ? 'below' : 'on-scale' };
+}
+
+function createPlot(request: ChartRequest, period: ChartPeriod): ChartPlot | null {
+  const { tracker, view } = request;
+  const series = createViewSeries(request, period);
+  const extremes = findExtremes(series);
+  if (extremes === null) {
+    return null;
+  }
+  const points = downsampleSeries(series, MAX_POINT_COUNT);
+  const projection = view.periodIndex === 0 ? request.projection : null;
+  const days = [period.firstDay, period.lastDay + 1, ...points.map((point) => point.day)];
+  const values = [extremes.lowest.value, extremes.highest.value];
+  if (tracker.isTrendEnabled && points.length > 1) {
+    values.push(...points.map((point) => point.trendValue));
+  }
+  if (projection !== null) {
+    days.push(projection.end.day);
+    values.push(projection.end.value);
+  }
+  const goal = locateGoal(tracker, getEnclosingInterval(values));
+  if (goal?.position === 'on-scale') {
+    values.push(goal.value);
+  }
+  const dailySlope = computeDailySlope(series);
+  return {
+    ...extremes,
+    points,
+    readingCount: series.length,
+    weeklyRate: dailySlope === null ? null : dailySlope * DAYS_PER_WEEK,
+    projection,
+    goal,
+    days: getEnclosingInterval(days),
+    valueAxis: createValueAxis(
+      getEnclosingInterval(values),
+      getDisplayUnit(tracker),
+      getMinimumDisplayValue(tracker),
+    ),
+  };
+}
+
+export function createChartModel(request: ChartRequest): ChartModel {
+  const period = getChartPeriod(request.view, request.readings, request.today);
+  return { period, plot: createPlot(request, period) };
+}
