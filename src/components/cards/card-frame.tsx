@@ -5,7 +5,6 @@ import type { CardSize } from '@/domain/dashboards/card';
 import { CARD_PADDING } from '@/theme/metrics';
 
 import { Surface } from '../surface';
-
 import { useCardDimensions } from './use-card-dimensions';
 
 /** A card with no handlers, as in a preview or in reorder mode, does not respond to touch. */

@@ -12,7 +12,6 @@ import { CategoryIllustration } from '../illustrations/category-illustration';
 import { FittedText } from '../quantity/fitted-text';
 import { QuantityText } from '../quantity/quantity-text';
 import { Text } from '../text';
-
 import { CardLabel } from './card-label';
 import { useCardDimensions } from './use-card-dimensions';
 

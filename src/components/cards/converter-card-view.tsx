@@ -8,7 +8,6 @@ import { getSpokenText } from '@/domain/units/formatted-quantity';
 import { getUnit, type UnitId } from '@/domain/units/units';
 
 import { ConversionRuler } from '../ruler/conversion-ruler';
-
 import { CardFrame, type CardInteraction } from './card-frame';
 import { ConverterCardContent, type CardQuantity } from './converter-card-content';
 import { useCardDimensions } from './use-card-dimensions';

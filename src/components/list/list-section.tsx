@@ -5,7 +5,6 @@ import { CARD_RADIUS } from '@/theme/metrics';
 
 import { SectionLabel } from '../section-label';
 import { Surface, SURFACE_BORDER_WIDTH } from '../surface';
-
 import { ListSeparator } from './list-separator';
 
 type ListSectionProps = { title?: string; children: ReactNode };

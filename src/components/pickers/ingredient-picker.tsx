@@ -12,7 +12,6 @@ import type { ColorName } from '@/theme/themes';
 
 import { ListSection } from '../list/list-section';
 import type { CloseSheet } from '../sheet/use-sheet-animation';
-
 import { PickerRow } from './picker-row';
 import { SearchSheet } from './search-sheet';
 

@@ -6,7 +6,6 @@ import type { Unit, UnitId } from '@/domain/units/units';
 import type { ColorName } from '@/theme/themes';
 
 import { ListSection } from '../list/list-section';
-
 import { PickerRow } from './picker-row';
 import { SearchSheet } from './search-sheet';
 

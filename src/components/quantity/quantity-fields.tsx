@@ -12,7 +12,6 @@ import type { ColorName } from '@/theme/themes';
 import { useTheme } from '@/theme/use-theme';
 
 import { Touchable } from '../touchable';
-
 import { NumberText } from './number-text';
 import { getQuantityTypography } from './quantity-typography';
 

@@ -9,7 +9,6 @@ import type { DisplayUnit } from '@/domain/units/unit-definition';
 import { useTheme } from '@/theme/use-theme';
 
 import { Text } from '../text';
-
 import { TICK_SPACING } from './ruler-metrics';
 
 type RulerLabelsProps = {

@@ -5,7 +5,6 @@ import { CARD_RADIUS } from '@/theme/metrics';
 import { useTheme } from '@/theme/use-theme';
 
 import { SURFACE_BORDER_WIDTH } from '../surface';
-
 import { RULER_HEIGHT } from './ruler-metrics';
 
 /** The sunken strip along the bottom edge of a `Surface`. */

@@ -14,7 +14,6 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { RulerRange } from '@/domain/ruler/ruler-range';
 
 import { useStableCallback } from '../use-stable-callback';
-
 import { createStepReporter } from './create-step-reporter';
 import { TICK_SPACING } from './ruler-metrics';
 

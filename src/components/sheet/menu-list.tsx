@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { Icon } from '../icon';
 import { ListRow } from '../list/list-row';
 import { ListSection } from '../list/list-section';
-
 import type { CloseSheet } from './use-sheet-animation';
 
 export type MenuItem = {

@@ -6,7 +6,6 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import { ANIMATION_DURATION_MS } from '@/theme/metrics';
 
 import { useBottomInset } from '../use-window-layout';
-
 import { presentActiveToast, type ToastContent } from './show-toast';
 import { ToastMessage } from './toast-message';
 

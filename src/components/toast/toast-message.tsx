@@ -10,7 +10,6 @@ import { ThemeContext, useTheme } from '@/theme/use-theme';
 import { Button } from '../button';
 import { Icon } from '../icon';
 import { Text } from '../text';
-
 import { runToastAction, type ToastContent } from './show-toast';
 
 type ToastMessageProps = { content: ToastContent; isVisible: boolean };

@@ -10,7 +10,6 @@ import type { FormatOptions } from '../numbers/format-options';
 import type { FormattedQuantity } from '../units/formatted-quantity';
 import { getUnitFields } from '../units/unit-definition';
 import { getUnit, type Unit, type UnitId } from '../units/units';
-
 import { getSideUnitId, type Conversion, type ConversionSide } from './conversion';
 import { changeUnitKeepingNumber, changeUnitKeepingQuantity } from './edit-conversion';
 import { formatInUnit } from './format-conversion';

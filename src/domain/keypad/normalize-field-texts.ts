@@ -2,6 +2,7 @@ import { trimTrailingZeros } from '../numbers/decimal-text';
 import {
   completeFieldText,
   createDecimalFieldTexts,
+  createInputFieldTexts,
   dropZeroWholeNumber,
   MAX_INPUT_DECIMAL_COUNT,
   parseFieldText,
@@ -31,6 +32,10 @@ function applyCarry(fieldTexts: readonly string[], unit: DisplayUnit): string[] 
   const fractionText = TRAILING_FRACTION_PATTERN.exec(lastText)?.[0] ?? '';
   const lastTextWithoutFraction = lastText.replace(TRAILING_FRACTION_PATTERN, '').trim();
   const total = parseFieldTexts([...fieldTexts.slice(0, -1), lastTextWithoutFraction], unit);
+  if (fractionText !== '' && !Number.isInteger(total)) {
+    // One field cannot hold both decimals and a fraction, as 0.7 ft 2/3 in would need.
+    return createInputFieldTexts(parseFieldTexts(fieldTexts, unit), unit);
+  }
 
   const carriedTexts = createDecimalFieldTexts(total, unit, MAX_INPUT_DECIMAL_COUNT).map(
     trimTrailingZeros,

@@ -1,6 +1,6 @@
 import type { Separators } from '../numbers/format-options';
 import { localizeNumberText, MINUS_SIGN } from '../numbers/localize-number-text';
-import { parseFieldText } from './field-texts';
+import { parseFieldText, setMinusSign } from './field-texts';
 import { getUnitFields, type DisplayUnit, type UnitLabel } from './unit-definition';
 
 export type QuantityPart = {
@@ -76,6 +76,14 @@ export function formatFieldTexts(
   unit: DisplayUnit,
   separators: Separators,
 ): FormattedQuantity {
+  // The sign cannot stand before a zero field, so −6 in is not "−0 ft 6 in".
+  if (fieldTexts[0] === '-0' && fieldTexts.length > 1 && unit.notation !== 'pace') {
+    const lowerUnit = { ...unit, compoundFields: getUnitFields(unit).slice(1) };
+    return {
+      ...formatFieldTexts(setMinusSign(fieldTexts.slice(1), true), lowerUnit, separators),
+      fieldTexts,
+    };
+  }
   const fields = getUnitFields(unit).map((field, fieldIndex) =>
     formatField(fieldTexts[fieldIndex] ?? '0', field, separators),
   );

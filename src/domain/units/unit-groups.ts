@@ -1,5 +1,4 @@
 import { isSearchMatch } from '../is-search-match';
-
 import type { UnitSystem } from './unit-definition';
 import type { Unit } from './units';
 
