@@ -2,7 +2,6 @@ import { trimTrailingZeros } from '../numbers/decimal-text';
 import {
   completeFieldText,
   createDecimalFieldTexts,
-  createInputFieldTexts,
   dropZeroWholeNumber,
   MAX_INPUT_DECIMAL_COUNT,
   parseFieldText,
@@ -26,6 +25,10 @@ function hasCarry(fieldTexts: readonly string[], unit: DisplayUnit): boolean {
   });
 }
 
+function splitUnroundedValue(value: number, unit: DisplayUnit): string[] {
+  return createDecimalFieldTexts(value, unit, MAX_INPUT_DECIMAL_COUNT).map(trimTrailingZeros);
+}
+
 /** A fraction in the last field stays as typed: 14 3/8 in becomes 1 ft 2 3/8 in. */
 function applyCarry(fieldTexts: readonly string[], unit: DisplayUnit): string[] {
   const lastText = fieldTexts.at(-1) ?? '';
@@ -34,12 +37,10 @@ function applyCarry(fieldTexts: readonly string[], unit: DisplayUnit): string[] 
   const total = parseFieldTexts([...fieldTexts.slice(0, -1), lastTextWithoutFraction], unit);
   if (fractionText !== '' && !Number.isInteger(total)) {
     // One field cannot hold both decimals and a fraction, as 0.7 ft 2/3 in would need.
-    return createInputFieldTexts(parseFieldTexts(fieldTexts, unit), unit);
+    return splitUnroundedValue(parseFieldTexts(fieldTexts, unit), unit);
   }
 
-  const carriedTexts = createDecimalFieldTexts(total, unit, MAX_INPUT_DECIMAL_COUNT).map(
-    trimTrailingZeros,
-  );
+  const carriedTexts = splitUnroundedValue(total, unit);
   const carriedLastText = dropZeroWholeNumber(`${carriedTexts.at(-1)} ${fractionText}`.trim());
   return [...carriedTexts.slice(0, -1), carriedLastText];
 }
