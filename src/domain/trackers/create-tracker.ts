@@ -1,5 +1,4 @@
 import { getUnit, type UnitId } from '../units/units';
-
 import type { Tracker, TrackerUnit } from './tracker';
 import { TRACKER_TYPE_NAMES, type TrackerType } from './tracker-type';
 
@@ -33,6 +32,10 @@ const PLAIN_NUMBER_COLOR = 'volume';
 
 export function getDefaultTrackerName(type: TrackerType): string {
   return type === 'custom' ? '' : TRACKER_TYPE_NAMES[type];
+}
+
+export function getDefaultTrackerColor(type: TrackerType): Tracker['color'] {
+  return type === 'custom' ? PLAIN_NUMBER_COLOR : getUnit(METRIC_UNIT_IDS[type]).categoryId;
 }
 
 /** A `displayUnitId` of null makes a plain-number tracker. */

@@ -1,0 +1,42 @@
+import { Circle, DashPathEffect } from '@shopify/react-native-skia';
+import type { ReactElement } from 'react';
+import { Line } from 'victory-native';
+
+import type { Projection } from '@/domain/trackers/projection';
+
+import { convertDayToX, convertValueToY, type PlotFrame } from './plot-frame';
+import { DOT_RADIUS, LINE_WIDTH } from './series-lines';
+
+type ProjectionLineProps = {
+  projection: Projection;
+  frame: PlotFrame;
+  lineColor: string;
+  surfaceColor: string;
+};
+
+const DASH_INTERVALS = [4, 6];
+const RING_WIDTH = 1.5;
+
+export function ProjectionLine({
+  projection: { start, limitPoint, end },
+  frame,
+  lineColor,
+  surfaceColor,
+}: ProjectionLineProps): ReactElement {
+  const points = (limitPoint ? [start, limitPoint, end] : [start, end]).map(({ day, value }) => ({
+    x: convertDayToX(day, frame),
+    y: convertValueToY(value, frame),
+    xValue: day,
+    yValue: value,
+  }));
+  const ringCenter = { x: convertDayToX(end.day, frame), y: convertValueToY(end.value, frame) };
+  return (
+    <>
+      <Line points={points} color={lineColor} strokeWidth={LINE_WIDTH} strokeCap="round">
+        <DashPathEffect intervals={DASH_INTERVALS} />
+      </Line>
+      <Circle c={ringCenter} r={DOT_RADIUS} color={lineColor} />
+      <Circle c={ringCenter} r={DOT_RADIUS - RING_WIDTH} color={surfaceColor} />
+    </>
+  );
+}

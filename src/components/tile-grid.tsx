@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { CategoryId } from '@/domain/units/category-id';
+import { CARD_RADIUS } from '@/theme/metrics';
+import { MAX_FONT_SCALE } from '@/theme/text-styles';
+import { useTheme } from '@/theme/use-theme';
+
+import { SURFACE_BORDER_WIDTH, useSurfaceStyle } from './surface';
+import { Text } from './text';
+import { Touchable } from './touchable';
+import { useContentWidth, useIsShortWindow } from './use-window-layout';
+
+type Tile<Id> = { id: Id; name: string; color: CategoryId };
+
+type TileGridProps<Id> = {
+  tiles: readonly Tile<Id>[];
+  selectedId?: Id;
+  onSelect: (id: Id) => void;
+  renderIllustration: (tile: Tile<Id>, size: number) => ReactElement;
+};
+
+const TILE_GAP = 10;
+const MAX_COLUMN_COUNT = 3;
+/** Fits "Temperature" on one line at the default text size. */
+const MIN_TILE_WIDTH = 84;
+
+/** Illustrated choices. A tile that is alone in the last row spans it. */
+export function TileGrid<Id extends string>({
+  tiles,
+  selectedId,
+  onSelect,
+  renderIllustration,
+}: TileGridProps<Id>): ReactElement {
+  const { colors } = useTheme();
+  const surfaceStyle = useSurfaceStyle();
+  const illustrationSize = useIsShortWindow() ? 46 : 56;
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const rowWidth = useContentWidth() + TILE_GAP;
+  const fittingColumnCount = Math.floor(rowWidth / (MIN_TILE_WIDTH * fontScale + TILE_GAP));
+  const columnCount = Math.min(fittingColumnCount, MAX_COLUMN_COUNT);
+  const width = Math.floor(rowWidth / columnCount) - TILE_GAP;
+  const spanningTile = tiles.length % columnCount === 1 ? tiles.at(-1) : undefined;
+
+  return (
+    <View style={styles.grid}>
+      {tiles.map((tile) => (
+        <Touchable
+          key={tile.id}
+          aria-label={tile.name}
+          aria-selected={tile.id === selectedId}
+          onPress={() => onSelect(tile.id)}
+          style={[
+            surfaceStyle,
+            tile === spanningTile ? styles.spanningTile : [styles.tile, { width }],
+          ]}
+        >
+          {renderIllustration(tile, illustrationSize)}
+          <Text variant="control" style={styles.name}>
+            {tile.name}
+          </Text>
+          {tile.id === selectedId && (
+            <View style={[styles.selectionRing, { borderColor: colors[tile.color] }]} />
+          )}
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: TILE_GAP },
+  tile: { alignItems: 'center', gap: 4, paddingTop: 12, paddingBottom: 10 },
+  spanningTile: {
+    width: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingVertical: 6,
+  },
+  name: { fontSize: 13, textAlign: 'center' },
+  selectionRing: {
+    position: 'absolute',
+    inset: -SURFACE_BORDER_WIDTH,
+    borderWidth: 2,
+    borderRadius: CARD_RADIUS,
+  },
+});

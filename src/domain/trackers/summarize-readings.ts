@@ -1,0 +1,39 @@
+import { getSpokenText, type FormattedQuantity } from '../units/formatted-quantity';
+import { formatLatestChange } from './change';
+import { formatInlineDate, formatRelativeDate } from './format-date';
+import { formatReadingValue } from './format-tracker-value';
+import { getReadingDay } from './local-time';
+import type { TrackerDisplay } from './tracker-display';
+
+export type ReadingsSummary = {
+  latestQuantity: FormattedQuantity;
+  /** "↓ 0.4 kg"; null with one reading. */
+  changeText: string | null;
+  /** "Today". */
+  dateText: string;
+  /** "79 kilograms, today, down 0.4 kilograms". */
+  spokenText: string;
+};
+
+/** Describes the latest reading. Null if there is none. */
+export function summarizeReadings({
+  tracker,
+  readings,
+  formatOptions,
+  dateOptions,
+}: TrackerDisplay): ReadingsSummary | null {
+  const latestReading = readings.at(-1);
+  if (latestReading === undefined) {
+    return null;
+  }
+  const latestDay = getReadingDay(latestReading);
+  const latestQuantity = formatReadingValue(latestReading.valueBase, tracker, formatOptions);
+  const change = formatLatestChange(readings, tracker, formatOptions);
+  const spokenReading = `${getSpokenText(latestQuantity)}, ${formatInlineDate(latestDay, dateOptions)}`;
+  return {
+    latestQuantity,
+    changeText: change?.displayText ?? null,
+    dateText: formatRelativeDate(latestDay, dateOptions),
+    spokenText: change === null ? spokenReading : `${spokenReading}, ${change.spokenText}`,
+  };
+}

@@ -1,0 +1,13 @@
+import type { FormatOptions } from '../numbers/format-options';
+import type { DateOptions } from './format-date';
+import type { Reading } from './reading';
+import type { Tracker } from './tracker';
+
+/** All that it takes to show a tracker. */
+export type TrackerDisplay = {
+  tracker: Tracker;
+  /** All of the tracker's readings, oldest first. */
+  readings: readonly Reading[];
+  formatOptions: FormatOptions;
+  dateOptions: DateOptions;
+};
