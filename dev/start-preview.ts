@@ -1,7 +1,9 @@
 import { registerRootComponent } from 'expo';
 
 import { createApp } from '@/create-app';
+import { createStorageEntries } from '@/persistence/storage-entries';
 
+import { createDemoState } from './demo-data/create-demo-state';
 import { emulateFontScale, emulateWindowDimensions } from './emulate-display';
 import { createBrowserServices } from './services/create-browser-services';
 
@@ -11,6 +13,10 @@ export async function startPreview(): Promise<void> {
   const fontScale = Number(searchParams.get('fontScale') ?? 1);
   const services = createBrowserServices();
 
+  if (searchParams.has('demo') && (await services.storage.getAllKeys()).length === 0) {
+    const entries = createStorageEntries(createDemoState(new Date()));
+    await services.storage.multiSet(Object.entries(entries));
+  }
   emulateWindowDimensions(fontScale);
   emulateFontScale(fontScale);
   window.isStorageFull = searchParams.has('storageFull');

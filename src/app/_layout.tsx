@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { AppLoader } from '@/features/app-shell/app-loader';
 import { AppProviders } from '@/features/app-shell/app-providers';
 import { AppStack } from '@/features/app-shell/app-stack';
 
@@ -9,7 +10,9 @@ export const unstable_settings = { anchor: 'index' };
 export default function RootLayout(): ReactElement {
   return (
     <AppProviders>
-      <AppStack />
+      <AppLoader>
+        <AppStack />
+      </AppLoader>
     </AppProviders>
   );
 }

@@ -1,3 +1,5 @@
+import { nanoid } from '@reduxjs/toolkit';
+
 import type { Card } from './dashboards/card';
 import type { Dashboard } from './dashboards/dashboard';
 import { DEFAULT_SETTINGS, type Settings } from './settings';
@@ -16,7 +18,10 @@ export type PersistedState = {
 };
 
 /** The state of a fresh install. */
-export function createInitialState(dashboardId: string, createdAt: string): PersistedState {
+export function createInitialState(
+  dashboardId: string = nanoid(),
+  createdAt: string = new Date().toISOString(),
+): PersistedState {
   return {
     settings: DEFAULT_SETTINGS,
     activeDashboardId: dashboardId,

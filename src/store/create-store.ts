@@ -1,23 +1,36 @@
-import { combineSlices, configureStore, type EnhancedStore } from '@reduxjs/toolkit';
+import {
+  configureStore,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 
-import { cardsSlice } from './cards-slice';
-import { dashboardsSlice } from './dashboards-slice';
-import { readingsSlice } from './readings-slice';
-import { settingsSlice } from './settings-slice';
-import { trackersSlice } from './trackers-slice';
-
-const rootReducer = combineSlices(
-  settingsSlice,
-  dashboardsSlice,
-  cardsSlice,
-  trackersSlice,
-  readingsSlice,
-);
+import { importUndoMiddleware } from './import-undo-middleware';
+import { createPersistenceMiddleware, type PersistenceContext } from './persistence-middleware';
+import { rootReducer } from './root-reducer';
 
 export type RootState = ReturnType<typeof rootReducer>;
-export type AppStore = EnhancedStore<RootState>;
-export type AppDispatch = AppStore['dispatch'];
+export type AppDispatch = ThunkDispatch<RootState, PersistenceContext, UnknownAction>;
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+export type AppThunk<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  PersistenceContext,
+  UnknownAction
+>;
 
+/** The store is empty, and saves nothing, until `loadStoredState` has succeeded. */
 export function createStore(): AppStore {
-  return configureStore({ reducer: rootReducer });
+  const context: PersistenceContext = { stateWriter: null };
+  return configureStore({
+    reducer: rootReducer,
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: context },
+        // In development, both checks visit every reading after every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(createPersistenceMiddleware(context), importUndoMiddleware),
+  });
 }

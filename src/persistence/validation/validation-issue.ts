@@ -1,0 +1,11 @@
+export type RecordKind = 'settings' | 'dashboard' | 'card' | 'tracker' | 'reading';
+
+export type ValidationIssue = {
+  recordKind: RecordKind;
+  cause: 'invalid' | 'duplicate-id' | 'broken-reference' | 'missing-list';
+  /** The property at fault, where there is one. */
+  field?: string;
+};
+
+/** The valid part of an input, and one issue for each part that was left out. */
+export type ValidationResult<Output> = { output: Output; issues: ValidationIssue[] };
