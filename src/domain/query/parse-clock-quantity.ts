@@ -11,6 +11,9 @@ const CLOCK_PATTERN = new RegExp(
 const PACE_TIME_PATTERN =
   /^(\d+) ?(?:['′]|m|mins?|minutes?) ?(\d\d?) ?(?:"|s|secs?|seconds?)? ?(?=\/ ?[a-z]|per )/i;
 
+/** In a query, a bare "1:30" is hours first and "24:37" is minutes first. Both are listed. */
+const MAX_LIKELY_HOUR_COUNT = 12;
+
 /** A distance after a time makes a pace: "8:00 mile". */
 const CLOCK_UNIT_IDS: Partial<Record<UnitId, UnitId>> = {
   hour: 'hour-minute',
@@ -21,16 +24,23 @@ const CLOCK_UNIT_IDS: Partial<Record<UnitId, UnitId>> = {
   'pace-per-mile': 'pace-per-mile',
 };
 
-function findClockUnitIds(unitName: string, { regionCode, categoryIds }: ParseOptions): UnitId[] {
+function findClockUnitIds(
+  firstNumber: number,
+  unitName: string,
+  { regionCode, categoryIds }: ParseOptions,
+): UnitId[] {
   if (unitName !== '') {
     return findUnitIds(unitName, { regionCode }).flatMap((unitId) => CLOCK_UNIT_IDS[unitId] ?? []);
   }
-  return categoryIds?.includes('speed')
-    ? findUnitIds('pace', { regionCode })
+  if (categoryIds?.includes('speed')) {
+    return findUnitIds('pace', { regionCode });
+  }
+  return categoryIds === undefined && firstNumber <= MAX_LIKELY_HOUR_COUNT
+    ? ['hour-minute', 'hour-minute-second']
     : ['hour-minute-second', 'hour-minute'];
 }
 
-/** Reads "1:52:08", "5:30/km" and "1:30 h". A bare "24:37" is minutes first, and hours second. */
+/** Reads "1:52:08", "5:30/km" and "1:30 h". */
 export function parseClockQuantity(text: string, options: ParseOptions): QuantityInput[] {
   const clockText = text.replace(
     PACE_TIME_PATTERN,
@@ -43,7 +53,7 @@ export function parseClockQuantity(text: string, options: ParseOptions): Quantit
   }
   const lowerFieldTexts = lowerText.replace(/[,٫]/, '.').split(/:0?/).slice(1);
   const fieldTexts = [firstFieldText, ...lowerFieldTexts];
-  const unitIds = findClockUnitIds(unitName, options);
+  const unitIds = findClockUnitIds(Number(firstFieldText), unitName, options);
 
   if (fieldTexts.length === 3) {
     const isTime = unitIds.includes('hour-minute') || unitIds.includes('hour-minute-second');

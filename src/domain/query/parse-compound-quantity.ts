@@ -53,7 +53,7 @@ function parseTerms(termTexts: readonly TermText[], options: ParseOptions): Term
       previousUnitId !== undefined && unitName === ''
         ? getImpliedUnitId(previousUnitId, numberText)
         : findUnitIds(unitName, options)[0];
-    if (unitId === undefined) {
+    if (unitId === undefined || getUnit(unitId).compoundFields !== undefined) {
       return [];
     }
     const fieldText = parseNumberText(numberText, options.decimalSeparator);

@@ -1,6 +1,11 @@
 import type { QuantityInput } from '../converter/conversion';
 import { normalizeFieldTexts } from '../keypad/normalize-field-texts';
-import { parseFieldTexts, setMinusSign } from '../units/field-texts';
+import {
+  createInputFieldTexts,
+  parseFieldText,
+  parseFieldTexts,
+  setMinusSign,
+} from '../units/field-texts';
 import { getUnit, type UnitId } from '../units/units';
 import { findUnitIds, isInCategories } from './find-unit-ids';
 import { normalizeCharacters } from './normalize-characters';
@@ -8,6 +13,8 @@ import { parseClockQuantity } from './parse-clock-quantity';
 import { parseCompoundQuantity } from './parse-compound-quantity';
 import { NUMBER_SOURCE, parseNumberText } from './parse-number-text';
 import type { ParsedQuantity, ParseOptions } from './parsed-quantity';
+import { MILLILITER_MULTIPLES } from './unit-aliases';
+import { createUnitKey } from './unit-key';
 
 const QUANTITY_PATTERN = new RegExp(String.raw`^[≈~]? ?([-+]?) ?((${NUMBER_SOURCE})(.*))$`);
 /** In "5ft.11in" and "5ft,11in", the mark ends the unit and is no decimal separator. */
@@ -34,6 +41,14 @@ function parseSimpleQuantity(
   const fieldText = parseNumberText(numberText, options.decimalSeparator);
   if (fieldText === null) {
     return [];
+  }
+  const multiple = MILLILITER_MULTIPLES.get(createUnitKey(unitName));
+  if (multiple !== undefined) {
+    const fieldTexts = createInputFieldTexts(
+      parseFieldText(fieldText) * multiple,
+      getUnit('milliliter'),
+    );
+    return [{ unitId: 'milliliter', fieldTexts }];
   }
   return findUnitIds(unitName, options)
     .filter(canTakeSingleNumber)

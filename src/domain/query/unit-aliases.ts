@@ -11,9 +11,12 @@ export const UNIT_ALIASES: UnitAliases = {
   'inch fraction': ['fractional-inch'],
   'decimal inch': ['inch'],
   'decimal feet': ['foot'],
+  'ft/in': ['foot-inch'],
 
   oz: ['ounce', 'us-fluid-ounce', 'uk-fluid-ounce', 'troy-ounce'],
   ozt: ['troy-ounce'],
+  'lb/oz': ['pound-ounce'],
+  'st/lb': ['stone-pound'],
   ton: ['us-ton', 'uk-ton', 'tonne'],
   'short ton': ['us-ton'],
   'long ton': ['uk-ton'],
@@ -119,3 +122,9 @@ export const CONTEXTUAL_ALIASES: UnitAliases = {
   mb: ['hectopascal'],
   "'": ['arcminute'],
 };
+
+/** Units that the app lacks and reads as milliliters, by unit key: 75 cL is 750 mL. */
+export const MILLILITER_MULTIPLES = new Map([
+  ['cl', 10],
+  ['dl', 100],
+]);

@@ -21,6 +21,8 @@ const SPELLINGS: Record<string, readonly string[]> = {
   lb: ['pound'],
   st: ['stone'],
   ml: ['millilitre', 'milliliter', 'mililitre', 'mililiter'],
+  cl: ['centilitre', 'centiliter'],
+  dl: ['decilitre', 'deciliter'],
   l: ['litre', 'liter', 'ltr'],
   tsp: ['teaspoon', 'teaspoonful'],
   tbsp: ['tablespoon', 'tablespoonful', 'tbs', 'tbl', 'tblsp'],
@@ -45,7 +47,7 @@ const CANONICAL_WORDS = new Map(
 );
 
 /** These stand before or after a unit: "sq ft" and "ft²", "UK pint" and "pint (UK)". */
-const QUALIFIERS = ['sq', 'cu', 'uk', 'us', 'metric'];
+const QUALIFIERS = ['sq', 'cu', 'uk', 'us', 'metric', '°'];
 const IGNORED_WORDS = ['and', '&', '+'];
 /** A run of letters, a run of digits, or one character that is not punctuation. */
 const WORD_PATTERN = /[a-z]+|\d+|[^ ,()^-]/g;

@@ -1,0 +1,81 @@
+import { canTakeIngredient } from '../ingredients/convert-with-ingredient';
+import type { CategoryId } from '../units/category-id';
+import { MAX_INPUT_MAGNITUDE, parseFieldText } from '../units/field-texts';
+import { getUnit } from '../units/units';
+import { findUnitIds } from './find-unit-ids';
+import { findLimitViolation, type LimitViolation } from './input-limits';
+import { listCandidateMatches, type QueryLocale } from './match-query';
+import { normalizeQuery } from './normalize-query';
+import { NUMBER_SOURCE, parseNumberText } from './parse-number-text';
+import { parseQuantity } from './parse-quantity';
+import { splitQuery, type QuerySplit } from './split-query';
+import { isKnownWord } from './vocabulary';
+
+export type QueryError =
+  | {
+      reason:
+        LimitViolation | 'missing-quantity' | 'missing-unit' | 'missing-ingredient' | 'syntax';
+    }
+  | { reason: 'unknown-word'; word: string }
+  | { reason: 'category-mismatch'; fromCategoryId: CategoryId; toCategoryId: CategoryId };
+
+const NUMBER_PATTERN = new RegExp(NUMBER_SOURCE, 'g');
+/** Letters of any script: all but ASCII digits and punctuation, and the symbols of units. */
+const WORD_PATTERN = /[^ -@[-`{-~°²³′]+/g;
+/** A number, finished or not, alone or before a target: "1 1/", "5 to cm". */
+const MISSING_UNIT_PATTERN = /^[-\d.,:/ ]+(?:$|to\b)/i;
+
+function hasOversizedNumber(text: string, decimalSeparator: string): boolean {
+  return [...text.matchAll(NUMBER_PATTERN)].some(
+    ([numberText]) =>
+      parseFieldText(parseNumberText(numberText, decimalSeparator) ?? '') > MAX_INPUT_MAGNITUDE,
+  );
+}
+
+function findCategoryError(
+  { sourceText, targetText }: QuerySplit,
+  locale: QueryLocale,
+): QueryError | null {
+  const [toUnitId] = findUnitIds(targetText, locale);
+  const source = toUnitId && parseQuantity(sourceText, locale)[0];
+  if (toUnitId === undefined || source === undefined) {
+    return null;
+  }
+  const fromCategoryId = getUnit(source.unitId).categoryId;
+  const toCategoryId = getUnit(toUnitId).categoryId;
+  if (fromCategoryId === toCategoryId) {
+    return null;
+  }
+  return canTakeIngredient(fromCategoryId) && canTakeIngredient(toCategoryId)
+    ? { reason: 'missing-ingredient' }
+    : { reason: 'category-mismatch', fromCategoryId, toCategoryId };
+}
+
+/** Explains why `matchQuery` has no match for `query`. */
+export function diagnoseQuery(query: string, locale: QueryLocale): QueryError {
+  const normalizedQuery = normalizeQuery(query);
+  const { text } = normalizedQuery;
+  const queryWords = text.replace(NUMBER_PATTERN, ' ').match(WORD_PATTERN) ?? [];
+  const unknownWord = queryWords.find((word) => !isKnownWord(word));
+  if (unknownWord !== undefined) {
+    return { reason: 'unknown-word', word: unknownWord };
+  }
+  if (hasOversizedNumber(text, locale.decimalSeparator)) {
+    return { reason: 'too-large' };
+  }
+  const [candidateMatch] = listCandidateMatches(normalizedQuery, locale);
+  const limitViolation = candidateMatch && findLimitViolation(candidateMatch.source);
+  if (limitViolation) {
+    return { reason: limitViolation };
+  }
+  for (const split of splitQuery(normalizedQuery)) {
+    const categoryError = findCategoryError(split, locale);
+    if (categoryError !== null) {
+      return categoryError;
+    }
+  }
+  if (text === '') {
+    return { reason: 'missing-quantity' };
+  }
+  return { reason: MISSING_UNIT_PATTERN.test(text) ? 'missing-unit' : 'syntax' };
+}

@@ -1,0 +1,80 @@
+import type { NormalizedQuery } from './normalize-query';
+
+/** `targetText` is empty where the query names no target. */
+export type QuerySplit = { sourceText: string; targetText: string };
+
+export const CONNECTING_WORDS = [
+  'to',
+  'in',
+  'into',
+  'as',
+  'is',
+  'are',
+  'equal',
+  'equals',
+  'make',
+  'makes',
+  'from',
+];
+
+const LEADING_VERB_PATTERN = /^(?:is|are|from) /i;
+const ARTICLE_PATTERN = /^an? /i;
+const NUMBER_START_PATTERN = /^[-+]? ?[.,]?\d/;
+/** The digits in "m2" and "L/100 km". */
+const UNIT_DIGITS_PATTERN = /[a-z^][23]$|(?:[a-z] ?\/ ?|per )100/i;
+
+function isConnectingWord(word: string): boolean {
+  return CONNECTING_WORDS.includes(word.toLowerCase());
+}
+
+/** "a cup" and "cup" are both "1 cup", but "lb 150" is not 1 lb 150 oz. */
+function addImpliedNumber(sourceText: string): string {
+  const hasNumber = /\d/.test(sourceText.replace(UNIT_DIGITS_PATTERN, ''));
+  if (ARTICLE_PATTERN.test(sourceText)) {
+    return sourceText.replace(ARTICLE_PATTERN, '1 ');
+  }
+  return hasNumber ? sourceText : `1 ${sourceText}`;
+}
+
+function isPossibleTarget(targetText: string): boolean {
+  return !NUMBER_START_PATTERN.test(targetText) && !ARTICLE_PATTERN.test(targetText);
+}
+
+/** Each way to cut `queryWords` in two around `connectorLength` connecting words. */
+function listCuts(queryWords: readonly string[], connectorLength: number): [string, string][] {
+  const cuts: [string, string][] = [];
+  for (let index = 1; index < queryWords.length; index += 1) {
+    const endIndex = index + connectorLength;
+    if (
+      endIndex <= queryWords.length &&
+      queryWords.slice(index, endIndex).every(isConnectingWord)
+    ) {
+      cuts.push([queryWords.slice(0, index).join(' '), queryWords.slice(endIndex).join(' ')]);
+    }
+  }
+  return cuts;
+}
+
+/**
+ * Lists the ways to read a query as a quantity and a target, the most likely first. There are
+ * several, since "in" is also a unit and a connecting word is optional: "5 in in cm", "5 in cm".
+ */
+export function splitQuery({ text, isTargetFirst }: NormalizedQuery): QuerySplit[] {
+  // "how many feet per mile"
+  const connectedText = isTargetFirst ? text.replace(/^(\S+) per (\S+)$/i, '$1 in $2') : text;
+  const questionText = connectedText.replace(LEADING_VERB_PATTERN, '');
+  const queryWords = questionText.split(' ');
+  const splits = [1, 2, 0]
+    .flatMap((connectorLength) => listCuts(queryWords, connectorLength))
+    .flatMap(([leftText, rightText]) => {
+      const forwardSplit = { sourceText: leftText, targetText: rightText };
+      const reversedSplit = { sourceText: rightText, targetText: leftText };
+      if (isTargetFirst || !isPossibleTarget(rightText)) {
+        return [reversedSplit, forwardSplit];
+      }
+      return [forwardSplit];
+    });
+  return [{ sourceText: questionText, targetText: '' }, ...splits]
+    .filter(({ targetText }) => isPossibleTarget(targetText))
+    .map((split) => ({ ...split, sourceText: addImpliedNumber(split.sourceText) }));
+}
