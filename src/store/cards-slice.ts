@@ -1,33 +1,80 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 
-import { computeBaseValue, type Conversion } from '@/domain/converter/conversion';
-import type { Card } from '@/domain/dashboards/card';
+import { computeBaseValue, pickConversion, type Conversion } from '@/domain/converter/conversion';
+import { MAX_CARDS_PER_DASHBOARD, type Card, type CardSize } from '@/domain/dashboards/card';
+import { insertIntoCardList, removeFromCardList } from '@/domain/dashboards/card-list';
 
+import { removeDashboard } from './dashboards-slice';
 import { replaceState } from './replace-state';
+import { deleteTracker } from './trackers-slice';
+
+type CardAction<Payload = unknown> = PayloadAction<{ cardId: string } & Payload>;
 
 const initialState: Card[] = [];
+
+function findCard(cards: Card[], cardId: string): Card | undefined {
+  return cards.find(({ id }) => id === cardId);
+}
+
+function countCards(cards: Card[], dashboardId: string): number {
+  return cards.filter((card) => card.dashboardId === dashboardId).length;
+}
 
 export const cardsSlice = createSlice({
   name: 'cards',
   initialState,
   reducers: {
-    setCardConversion(cards, action: PayloadAction<{ cardId: string; conversion: Conversion }>) {
-      const { cardId, conversion } = action.payload;
-      const card = cards.find(({ id }) => id === cardId);
+    /** Checks no limit or reference: dispatch it through card-thunks.ts. */
+    insertCard: (cards, action: PayloadAction<Card>) =>
+      insertIntoCardList(current(cards), action.payload),
+    moveCard(cards, { payload }: CardAction<{ toIndex: number }>) {
+      const card = findCard(current(cards), payload.cardId);
+      return card && insertIntoCardList(current(cards), { ...card, sortIndex: payload.toIndex });
+    },
+    removeCard: (cards, { payload }: CardAction) =>
+      removeFromCardList(current(cards), ({ id }) => id === payload.cardId),
+    resizeCard(cards, { payload }: CardAction<{ size: CardSize }>) {
+      const card = findCard(cards, payload.cardId);
+      if (card !== undefined) {
+        card.size = payload.size;
+      }
+    },
+    setCardTitle(cards, { payload }: CardAction<{ title: string }>) {
+      const card = findCard(cards, payload.cardId);
       if (card?.kind === 'converter') {
-        Object.assign(card, conversion, { lastValue: computeBaseValue(conversion) });
+        card.title = payload.title;
+      }
+    },
+    setCardConversion(cards, { payload }: CardAction<{ conversion: Conversion }>) {
+      const card = findCard(cards, payload.cardId);
+      if (card?.kind === 'converter') {
+        const lastValue = computeBaseValue(payload.conversion);
+        Object.assign(card, pickConversion(payload.conversion), { lastValue });
       }
     },
   },
   extraReducers: (builder) => {
     builder.addCase(replaceState, (_, action) => action.payload.cards);
+    builder.addCase(removeDashboard, (cards, { payload }) =>
+      removeFromCardList(current(cards), (card) => card.dashboardId === payload.dashboardId),
+    );
+    builder.addCase(deleteTracker, (cards, { payload }) =>
+      removeFromCardList(
+        current(cards),
+        (card) => card.kind === 'tracker' && card.trackerId === payload.trackerId,
+      ),
+    );
   },
   selectors: {
     selectCards: (cards): Card[] => cards,
-    selectCardById: (cards, cardId: string): Card | undefined =>
-      cards.find(({ id }) => id === cardId),
+    selectCardById: findCard,
+    selectCardCount: countCards,
+    selectCanAddCard: (cards, dashboardId: string): boolean =>
+      countCards(cards, dashboardId) < MAX_CARDS_PER_DASHBOARD,
   },
 });
 
-export const { setCardConversion } = cardsSlice.actions;
-export const { selectCards, selectCardById } = cardsSlice.selectors;
+export const { insertCard, moveCard, removeCard, resizeCard, setCardTitle, setCardConversion } =
+  cardsSlice.actions;
+export const { selectCards, selectCardById, selectCardCount, selectCanAddCard } =
+  cardsSlice.selectors;

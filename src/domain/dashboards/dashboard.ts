@@ -1,6 +1,8 @@
 export const MAX_DASHBOARD_COUNT = 20;
 export const MAX_DASHBOARD_NAME_LENGTH = 30;
 
+export const DASHBOARD_LIMIT_MESSAGE = `You can have up to ${MAX_DASHBOARD_COUNT} dashboards. Delete one to make another.`;
+
 /** Stored with each dashboard, so an id never changes. */
 export const DASHBOARD_SYMBOLS = [
   'drafting-compass',

@@ -1,0 +1,53 @@
+import { nanoid } from '@reduxjs/toolkit';
+
+import { createCard, type Card, type CardContent, type CardSize } from '@/domain/dashboards/card';
+
+import { insertCard, selectCanAddCard, selectCardById, selectCardCount } from './cards-slice';
+import type { AppThunk, RootState } from './create-store';
+import { selectDashboardById } from './dashboards-slice';
+import { selectTrackerById } from './trackers-slice';
+
+type NewCard = { dashboardId: string; size: CardSize; content: CardContent };
+
+function canInsertCard(state: RootState, card: Card): boolean {
+  return (
+    selectCardById(state, card.id) === undefined &&
+    selectDashboardById(state, card.dashboardId) !== undefined &&
+    selectCanAddCard(state, card.dashboardId) &&
+    (card.kind === 'converter' || selectTrackerById(state, card.trackerId) !== undefined)
+  );
+}
+
+/**
+ * Inserts `card` at its `sortIndex`. Returns false, and changes nothing, if its id is in use, its
+ * dashboard is full, or its dashboard or tracker does not exist.
+ */
+export function insertCardIfValid(card: Card): AppThunk<boolean> {
+  return (dispatch, getState) => {
+    const canInsert = canInsertCard(getState(), card);
+    if (canInsert) {
+      dispatch(insertCard(card));
+    }
+    return canInsert;
+  };
+}
+
+/** Appends a card to `dashboardId`, and returns whether it was added. */
+export function addCard({ dashboardId, size, content }: NewCard): AppThunk<boolean> {
+  return (dispatch, getState) => {
+    const sortIndex = selectCardCount(getState(), dashboardId);
+    const card = createCard({ id: nanoid(), dashboardId, size, sortIndex }, content);
+    return dispatch(insertCardIfValid(card));
+  };
+}
+
+/** Inserts a copy directly after `cardId`, and returns whether it was added. */
+export function duplicateCard(cardId: string): AppThunk<boolean> {
+  return (dispatch, getState) => {
+    const card = selectCardById(getState(), cardId);
+    return (
+      card !== undefined &&
+      dispatch(insertCardIfValid({ ...card, id: nanoid(), sortIndex: card.sortIndex + 1 }))
+    );
+  };
+}
