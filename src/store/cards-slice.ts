@@ -2,7 +2,7 @@ import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 
 import { computeBaseValue, pickConversion, type Conversion } from '@/domain/converter/conversion';
 import { MAX_CARDS_PER_DASHBOARD, type Card, type CardSize } from '@/domain/dashboards/card';
-import { insertIntoCardList, removeFromCardList } from '@/domain/dashboards/card-list';
+import { insertIntoCardList, renumberCards } from '@/domain/dashboards/card-list';
 
 import { removeDashboard } from './dashboards-slice';
 import { replaceState } from './replace-state';
@@ -20,6 +20,10 @@ function countCards(cards: Card[], dashboardId: string): number {
   return cards.filter((card) => card.dashboardId === dashboardId).length;
 }
 
+function removeMatchingCards(cards: Card[], isMatch: (card: Card) => boolean): Card[] {
+  return renumberCards(current(cards).filter((card) => !isMatch(card)));
+}
+
 export const cardsSlice = createSlice({
   name: 'cards',
   initialState,
@@ -32,7 +36,7 @@ export const cardsSlice = createSlice({
       return card && insertIntoCardList(current(cards), { ...card, sortIndex: payload.toIndex });
     },
     removeCard: (cards, { payload }: CardAction) =>
-      removeFromCardList(current(cards), ({ id }) => id === payload.cardId),
+      removeMatchingCards(cards, ({ id }) => id === payload.cardId),
     resizeCard(cards, { payload }: CardAction<{ size: CardSize }>) {
       const card = findCard(cards, payload.cardId);
       if (card !== undefined) {
@@ -54,13 +58,14 @@ export const cardsSlice = createSlice({
     },
   },
   extraReducers: (builder) => {
-    builder.addCase(replaceState, (_, action) => action.payload.cards);
+    // Recovered or merged data can have gaps and ties in its sort indexes.
+    builder.addCase(replaceState, (_, action) => renumberCards(action.payload.cards));
     builder.addCase(removeDashboard, (cards, { payload }) =>
-      removeFromCardList(current(cards), (card) => card.dashboardId === payload.dashboardId),
+      removeMatchingCards(cards, (card) => card.dashboardId === payload.dashboardId),
     );
     builder.addCase(deleteTracker, (cards, { payload }) =>
-      removeFromCardList(
-        current(cards),
+      removeMatchingCards(
+        cards,
         (card) => card.kind === 'tracker' && card.trackerId === payload.trackerId,
       ),
     );

@@ -1,11 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Dashboard } from '@/domain/dashboards/dashboard';
-import {
-  assignSortIndexes,
-  insertAtSortIndex,
-  sortBySortIndex,
-} from '@/domain/dashboards/sort-index';
+import { MAX_DASHBOARD_COUNT, type Dashboard } from '@/domain/dashboards/dashboard';
+import { insertAtSortIndex, setSortIndex, sortBySortIndex } from '@/domain/dashboards/sort-index';
 
 import { replaceState } from './replace-state';
 
@@ -28,11 +24,11 @@ export const dashboardsSlice = createSlice({
     insertDashboard(state, action: PayloadAction<Dashboard>) {
       state.dashboards = insertAtSortIndex(state.dashboards, action.payload);
     },
-    /** Does not protect the last dashboard: dispatch it through `deleteDashboard`. */
+    /** Must not remove the active dashboard: dispatch it through `deleteDashboard`. */
     removeDashboard(state, { payload }: DashboardAction) {
-      state.dashboards = assignSortIndexes(
-        state.dashboards.filter(({ id }) => id !== payload.dashboardId),
-      );
+      state.dashboards = state.dashboards
+        .filter(({ id }) => id !== payload.dashboardId)
+        .map(setSortIndex);
     },
     activateDashboard(state, { payload }: DashboardAction) {
       if (findDashboard(state, payload.dashboardId) !== undefined) {
@@ -56,7 +52,7 @@ export const dashboardsSlice = createSlice({
   },
   extraReducers: (builder) => {
     builder.addCase(replaceState, (_, { payload }) => ({
-      dashboards: sortBySortIndex(payload.dashboards),
+      dashboards: sortBySortIndex(payload.dashboards).map(setSortIndex),
       activeDashboardId: payload.activeDashboardId,
     }));
   },
@@ -64,6 +60,14 @@ export const dashboardsSlice = createSlice({
     selectDashboards: (state): Dashboard[] => state.dashboards,
     selectDashboardById: findDashboard,
     selectActiveDashboardId: (state): string => state.activeDashboardId,
+    selectActiveDashboard(state): Dashboard {
+      const dashboard = findDashboard(state, state.activeDashboardId);
+      if (dashboard === undefined) {
+        throw new Error(`Unknown activeDashboardId: ${state.activeDashboardId}`);
+      }
+      return dashboard;
+    },
+    selectCanAddDashboard: (state): boolean => state.dashboards.length < MAX_DASHBOARD_COUNT,
   },
 });
 
@@ -74,5 +78,10 @@ export const {
   updateDashboard,
   moveDashboard,
 } = dashboardsSlice.actions;
-export const { selectDashboards, selectDashboardById, selectActiveDashboardId } =
-  dashboardsSlice.selectors;
+export const {
+  selectDashboards,
+  selectDashboardById,
+  selectActiveDashboardId,
+  selectActiveDashboard,
+  selectCanAddDashboard,
+} = dashboardsSlice.selectors;

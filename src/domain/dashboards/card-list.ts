@@ -1,5 +1,5 @@
 import type { Card } from './card';
-import { assignSortIndexes, insertAtSortIndex, sortBySortIndex } from './sort-index';
+import { insertAtSortIndex, setSortIndex, sortBySortIndex } from './sort-index';
 
 /** The cards of `dashboardId`, in display order. */
 export function getDashboardCards(cards: readonly Card[], dashboardId: string): Card[] {
@@ -14,14 +14,14 @@ export function insertIntoCardList(cards: readonly Card[], card: Card): Card[] {
   ];
 }
 
-/** Removes the cards that match `isRemoved`, and closes the gaps in each dashboard's indexes. */
-export function removeFromCardList(
-  cards: readonly Card[],
-  isRemoved: (card: Card) => boolean,
-): Card[] {
-  const remainingCards = cards.filter((card) => !isRemoved(card));
-  const dashboardIds = new Set(remainingCards.map((card) => card.dashboardId));
-  return [...dashboardIds].flatMap((dashboardId) =>
-    assignSortIndexes(getDashboardCards(remainingCards, dashboardId)),
-  );
+/** Makes the sort indexes of each dashboard count from 0 with no gap. The order is unchanged. */
+export function renumberCards(cards: readonly Card[]): Card[] {
+  const countsByDashboardId = new Map<string, number>();
+  const sortIndexesByCard = new Map<Card, number>();
+  for (const card of sortBySortIndex(cards)) {
+    const sortIndex = countsByDashboardId.get(card.dashboardId) ?? 0;
+    sortIndexesByCard.set(card, sortIndex);
+    countsByDashboardId.set(card.dashboardId, sortIndex + 1);
+  }
+  return cards.map((card) => setSortIndex(card, sortIndexesByCard.get(card) ?? 0));
 }

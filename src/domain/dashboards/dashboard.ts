@@ -58,3 +58,10 @@ export type Dashboard = {
   sortIndex: number;
   createdAt: string;
 };
+
+export function getDashboardNameError(name: string): string | null {
+  const nameLength = name.trim().length;
+  return nameLength >= 1 && nameLength <= MAX_DASHBOARD_NAME_LENGTH
+    ? null
+    : `Give the dashboard a name of 1 to ${MAX_DASHBOARD_NAME_LENGTH} characters`;
+}

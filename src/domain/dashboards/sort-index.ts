@@ -4,11 +4,9 @@ export function sortBySortIndex<Item extends SortableItem>(items: readonly Item[
   return [...items].sort((first, second) => first.sortIndex - second.sortIndex);
 }
 
-/** Sets each `sortIndex` to the array index. An item that already has it keeps its identity. */
-export function assignSortIndexes<Item extends SortableItem>(items: readonly Item[]): Item[] {
-  return items.map((item, sortIndex) =>
-    item.sortIndex === sortIndex ? item : { ...item, sortIndex },
-  );
+/** Returns `item` itself if it already has `sortIndex`, so that its view does not render again. */
+export function setSortIndex<Item extends SortableItem>(item: Item, sortIndex: number): Item {
+  return item.sortIndex === sortIndex ? item : { ...item, sortIndex };
 }
 
 /** Puts `item` at its `sortIndex`, or last if that is past the end. An existing item moves there. */
@@ -18,5 +16,5 @@ export function insertAtSortIndex<Item extends SortableItem>(
 ): Item[] {
   const otherItems = sortBySortIndex(items).filter(({ id }) => id !== item.id);
   const index = Math.max(item.sortIndex, 0);
-  return assignSortIndexes([...otherItems.slice(0, index), item, ...otherItems.slice(index)]);
+  return [...otherItems.slice(0, index), item, ...otherItems.slice(index)].map(setSortIndex);
 }
