@@ -1,0 +1,1 @@
+export { DashboardsScreen as default } from '@/features/dashboard-editor/dashboards-screen';

@@ -1,0 +1,51 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DropdownChip } from '@/components/dropdown-chip';
+import { IngredientPicker } from '@/components/pickers/ingredient-picker';
+import { Surface } from '@/components/surface';
+import { Text } from '@/components/text';
+import type { Conversion } from '@/domain/converter/conversion';
+import { changeIngredient } from '@/domain/converter/edit-conversion';
+import { getIngredientName } from '@/domain/ingredients/ingredients';
+import { useLocale } from '@/hooks/use-locale';
+
+import { ChipRow } from './chip-row';
+
+type IngredientFieldProps = { conversion: Conversion; onChange: (conversion: Conversion) => void };
+
+export function IngredientField({ conversion, onChange }: IngredientFieldProps): ReactElement {
+  const { categoryId, ingredientId } = conversion;
+  const { regionCode } = useLocale();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  return (
+    <View>
+      <Surface>
+        <ChipRow label="Ingredient">
+          <DropdownChip
+            label="Ingredient"
+            value={ingredientId === null ? 'None' : getIngredientName(ingredientId, regionCode)}
+            color={categoryId}
+            onPress={() => setIsPickerOpen(true)}
+          />
+        </ChipRow>
+      </Surface>
+      <Text variant="caption" color="textMuted" style={styles.hint}>
+        Pick one to convert between cups and grams.
+      </Text>
+      {isPickerOpen && (
+        <IngredientPicker
+          selectedIngredientId={ingredientId}
+          regionCode={regionCode}
+          color={categoryId}
+          onSelect={(nextIngredientId) => onChange(changeIngredient(conversion, nextIngredientId))}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { marginTop: 6, marginHorizontal: 2 },
+});

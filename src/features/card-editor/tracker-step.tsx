@@ -1,0 +1,72 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { EmptyTrackerIllustration } from '@/components/illustrations/empty-tracker-illustration';
+import { ListSection } from '@/components/list/list-section';
+import { ActionBar } from '@/components/screen/action-bar';
+import { ScreenScrollView } from '@/components/screen/screen-scroll-view';
+import { Text } from '@/components/text';
+import { TrackerRow } from '@/components/tracker-row';
+import { useIsShortWindow } from '@/components/use-window-layout';
+import type { Tracker } from '@/domain/trackers/tracker';
+import { TRACKER_LIMIT_MESSAGE } from '@/domain/trackers/tracker-limit-message';
+import { useNumberFormat } from '@/hooks/use-number-format';
+import { selectReadingsByTrackerId } from '@/store/readings-slice';
+import { useAppSelector } from '@/store/store-hooks';
+import { selectCanAddTracker, selectTrackers } from '@/store/trackers-slice';
+
+type TrackerStepProps = {
+  header: ReactNode;
+  onSelect: (tracker: Tracker) => void;
+  onCreate: () => void;
+};
+
+export function TrackerStep({ header, onSelect, onCreate }: TrackerStepProps): ReactElement {
+  const trackers = useAppSelector(selectTrackers);
+  const readingsByTrackerId = useAppSelector(selectReadingsByTrackerId);
+  const canAddTracker = useAppSelector(selectCanAddTracker);
+  const formatOptions = useNumberFormat();
+  const illustrationWidth = useIsShortWindow() ? 200 : 280;
+  return (
+    <>
+      <ScreenScrollView hasActionBar>
+        {header}
+        {trackers.length === 0 ? (
+          <EmptyState
+            illustration={<EmptyTrackerIllustration color="weight" width={illustrationWidth} />}
+            title="No trackers yet"
+            message="Follow your weight, your runs or anything else you measure, and see how it changes."
+          />
+        ) : (
+          <ListSection title="Your trackers">
+            {trackers.map((tracker) => (
+              <TrackerRow
+                key={tracker.id}
+                tracker={tracker}
+                readings={readingsByTrackerId[tracker.id] ?? []}
+                formatOptions={formatOptions}
+                onPress={() => onSelect(tracker)}
+              />
+            ))}
+          </ListSection>
+        )}
+      </ScreenScrollView>
+      <ActionBar>
+        {canAddTracker ? (
+          <Button label="New tracker" icon={Plus} onPress={onCreate} />
+        ) : (
+          <Text variant="control" color="textMuted" style={styles.limitMessage}>
+            {TRACKER_LIMIT_MESSAGE}
+          </Text>
+        )}
+      </ActionBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  limitMessage: { textAlign: 'center' },
+});

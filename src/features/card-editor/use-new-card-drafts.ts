@@ -1,0 +1,40 @@
+import { nanoid } from '@reduxjs/toolkit';
+import { useState } from 'react';
+
+import { createDefaultConversion } from '@/domain/converter/conversion';
+import { createTracker, getDefaultTrackerName } from '@/domain/trackers/create-tracker';
+import type { Tracker } from '@/domain/trackers/tracker';
+import { useLocale } from '@/hooks/use-locale';
+
+import type { ConverterDraft } from './card-draft';
+
+type NewCardDrafts = {
+  converterDraft: ConverterDraft;
+  setConverterDraft: (draft: ConverterDraft) => void;
+  newTracker: Tracker;
+  setNewTracker: (tracker: Tracker) => void;
+  hasTypedText: boolean;
+};
+
+/** Holds both forms' input, so that going back a step or changing the tab loses none of it. */
+export function useNewCardDrafts(): NewCardDrafts {
+  const { regionCode } = useLocale();
+  const [converterDraft, setConverterDraft] = useState<ConverterDraft>(() => ({
+    kind: 'converter',
+    conversion: createDefaultConversion('length', regionCode),
+    title: '',
+  }));
+  const [newTracker, setNewTracker] = useState(() =>
+    createTracker({
+      id: nanoid(),
+      type: 'weight',
+      regionCode,
+      createdAt: new Date().toISOString(),
+    }),
+  );
+  const hasTypedText =
+    converterDraft.title !== '' ||
+    newTracker.name !== getDefaultTrackerName(newTracker.type) ||
+    (newTracker.categoryId === null && newTracker.unitLabel !== '');
+  return { converterDraft, setConverterDraft, newTracker, setNewTracker, hasTypedText };
+}

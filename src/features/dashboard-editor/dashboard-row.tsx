@@ -1,0 +1,94 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { createMoveActions, getAccessibilityActionProps } from '@/components/accessibility-actions';
+import { Icon } from '@/components/icon';
+import { ListSeparator } from '@/components/list/list-separator';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import type { Dashboard } from '@/domain/dashboards/dashboard';
+import { selectCardCount } from '@/store/cards-slice';
+import { moveDashboard, selectActiveDashboardId } from '@/store/dashboards-slice';
+import { useAppDispatch, useAppSelector } from '@/store/store-hooks';
+import { CARD_PADDING, CARD_RADIUS } from '@/theme/metrics';
+import { useTheme } from '@/theme/use-theme';
+
+import { DashboardRowControls } from './dashboard-row-controls';
+import { formatCardCount } from './format-card-count';
+import { SymbolBadge } from './symbol-badge';
+
+type DashboardRowProps = {
+  dashboard: Dashboard;
+  dashboardCount: number;
+  isEditing: boolean;
+  onPress: () => void;
+};
+
+export function DashboardRow({
+  dashboard,
+  dashboardCount,
+  isEditing,
+  onPress,
+}: DashboardRowProps): ReactElement {
+  const { colors } = useTheme();
+  const dispatch = useAppDispatch();
+  const isActive = useAppSelector((state) => selectActiveDashboardId(state) === dashboard.id);
+  const cardCount = useAppSelector((state) => selectCardCount(state, dashboard.id));
+  const subtitle = cardCount === 0 ? 'No cards' : formatCardCount(cardCount);
+  const moveActions = createMoveActions(dashboard.sortIndex, dashboardCount, (toIndex) =>
+    dispatch(moveDashboard({ dashboardId: dashboard.id, toIndex })),
+  );
+
+  return (
+    <View style={[styles.row, { backgroundColor: colors.surface }]}>
+      <Touchable
+        {...getAccessibilityActionProps(moveActions)}
+        aria-label={isEditing ? `Edit ${dashboard.name}` : `${dashboard.name}, ${subtitle}`}
+        aria-selected={isActive}
+        onPress={onPress}
+        style={styles.target}
+      >
+        <SymbolBadge symbol={dashboard.symbol} isSelected={isActive} />
+        <View style={styles.texts}>
+          <Text variant="heading" numberOfLines={2}>
+            {dashboard.name}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {subtitle}
+          </Text>
+        </View>
+        {!isEditing && (
+          <View style={styles.checkmark}>{isActive && <Icon icon={Check} color="accent" />}</View>
+        )}
+      </Touchable>
+      {isEditing && (
+        <DashboardRowControls
+          dashboard={dashboard}
+          cardCount={cardCount}
+          isOnlyDashboard={dashboardCount === 1}
+        />
+      )}
+      {dashboard.sortIndex > 0 && (
+        <View style={styles.separator}>
+          <ListSeparator />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: 4, borderRadius: CARD_RADIUS },
+  target: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    paddingLeft: CARD_PADDING,
+    paddingVertical: 14,
+  },
+  texts: { flex: 1 },
+  checkmark: { width: 32 },
+  separator: { position: 'absolute', top: 0, left: 0, right: 0 },
+});

@@ -1,0 +1,60 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+
+import { CardSizePicker } from '@/components/cards/card-size-picker';
+import { ScreenScrollView } from '@/components/screen/screen-scroll-view';
+import { BottomSheet } from '@/components/sheet/bottom-sheet';
+import { MenuList } from '@/components/sheet/menu-list';
+import { getConversionName } from '@/domain/converter/format-conversion';
+import type { Card } from '@/domain/dashboards/card';
+import { useLocale } from '@/hooks/use-locale';
+import { resizeCard } from '@/store/cards-slice';
+import { useAppDispatch, useAppSelector } from '@/store/store-hooks';
+import { selectTrackers } from '@/store/trackers-slice';
+import type { ColorName } from '@/theme/themes';
+
+import { useCardCommands } from './use-card-commands';
+
+type CardMenuProps = { card: Card; onClose: () => void };
+
+function useCardHeading(card: Card): { name: string; color: ColorName } | undefined {
+  const { regionCode } = useLocale();
+  const trackers = useAppSelector(selectTrackers);
+  return card.kind === 'converter'
+    ? { name: card.title || getConversionName(card, regionCode), color: card.categoryId }
+    : trackers.find(({ id }) => id === card.trackerId);
+}
+
+export function CardMenu({ card, onClose }: CardMenuProps): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const heading = useCardHeading(card);
+  const { openEditor, addDuplicate, removeWithUndo } = useCardCommands(card);
+  if (heading === undefined) {
+    return null;
+  }
+
+  return (
+    <BottomSheet title={heading.name} onClose={onClose}>
+      {(closeSheet) => (
+        <ScreenScrollView>
+          <CardSizePicker
+            label="Resize"
+            selectedSize={card.size}
+            color={heading.color}
+            onSelect={(size) => closeSheet(() => dispatch(resizeCard({ cardId: card.id, size })))}
+          />
+          <MenuList
+            closeSheet={closeSheet}
+            items={[
+              { label: 'Edit', icon: Pencil, onSelect: openEditor },
+              { label: 'Duplicate', icon: Copy, onSelect: addDuplicate },
+              { label: 'Remove', icon: Trash, onSelect: removeWithUndo, isDestructive: true },
+            ]}
+          />
+        </ScreenScrollView>
+      )}
+    </BottomSheet>
+  );
+}

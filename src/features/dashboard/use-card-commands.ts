@@ -1,0 +1,51 @@
+import { showToast } from '@/components/toast/show-toast';
+import { CARD_LIMIT_MESSAGE, type Card } from '@/domain/dashboards/card';
+import { useScreenNavigation } from '@/hooks/use-screen-navigation';
+import { duplicateCard, insertCardIfValid } from '@/store/card-thunks';
+import { removeCard, selectCanAddCard } from '@/store/cards-slice';
+import { flushPendingWrites } from '@/store/flush-pending-writes';
+import { useAppStore } from '@/store/store-hooks';
+
+type CardCommands = {
+  openEditor: () => void;
+  addDuplicate: () => void;
+  removeWithUndo: () => Promise<void>;
+};
+
+const MISSING_OWNER_MESSAGE = 'The card cannot come back: its dashboard or tracker was deleted.';
+
+export function useCardCommands(card: Card): CardCommands {
+  const { dispatch, getState } = useAppStore();
+  const { openScreen } = useScreenNavigation();
+
+  function restoreCard(): void {
+    if (!dispatch(insertCardIfValid(card))) {
+      const isFull = !selectCanAddCard(getState(), card.dashboardId);
+      showToast({ message: isFull ? CARD_LIMIT_MESSAGE : MISSING_OWNER_MESSAGE, isError: true });
+    }
+  }
+
+  return {
+    openEditor() {
+      openScreen(
+        card.kind === 'converter'
+          ? { pathname: '/card-editor', params: { cardId: card.id } }
+          : { pathname: '/tracker-editor', params: { trackerId: card.trackerId } },
+      );
+    },
+    addDuplicate() {
+      if (!dispatch(duplicateCard(card.id))) {
+        showToast({ message: CARD_LIMIT_MESSAGE, isError: true });
+      }
+    },
+    async removeWithUndo() {
+      dispatch(removeCard({ cardId: card.id }));
+      const isSaved = await dispatch(flushPendingWrites());
+      showToast({
+        message: isSaved ? 'Card removed' : 'Card removed, but not saved yet',
+        isError: !isSaved,
+        action: { label: 'Undo', onPress: restoreCard },
+      });
+    },
+  };
+}
