@@ -1,0 +1,1 @@
+export { CardConverterScreen as default } from '@/features/converter/card-converter-screen';

@@ -1,0 +1,1 @@
+export { CardlessConverterScreen as default } from '@/features/converter/cardless-converter-screen';

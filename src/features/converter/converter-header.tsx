@@ -1,0 +1,79 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import X from 'lucide-react-native/icons/x';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/icon';
+import { IconButton } from '@/components/icon-button';
+import { CategoryIllustration } from '@/components/illustrations/category-illustration';
+import { HeaderTitle } from '@/components/screen/header-title';
+import { ScreenHeader } from '@/components/screen/screen-header';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { canTakeIngredient } from '@/domain/ingredients/convert-with-ingredient';
+import { getIngredientName, type IngredientId } from '@/domain/ingredients/ingredients';
+import { getCategory } from '@/domain/units/category';
+import type { CategoryId } from '@/domain/units/category-id';
+import { useLocale } from '@/hooks/use-locale';
+import { useScreenNavigation } from '@/hooks/use-screen-navigation';
+import { MIN_TOUCH_SIZE } from '@/theme/metrics';
+import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/theme/text-styles';
+
+type ConverterHeaderProps = {
+  categoryId: CategoryId;
+  ingredientId: IngredientId | null;
+  onChooseIngredient: () => void;
+  onPaste: () => void;
+};
+
+export const ConverterHeader = memo(function ConverterHeader({
+  categoryId,
+  ingredientId,
+  onChooseIngredient,
+  onPaste,
+}: ConverterHeaderProps): ReactElement {
+  const { closeScreen } = useScreenNavigation();
+  const { regionCode } = useLocale();
+  const categoryName = getCategory(categoryId).name;
+  const ingredientName = ingredientId && getIngredientName(ingredientId, regionCode);
+  return (
+    <ScreenHeader
+      leading={<IconButton icon={X} label="Close" onPress={closeScreen} />}
+      trailing={<IconButton icon={ClipboardPaste} label="Paste" onPress={onPaste} />}
+    >
+      <CategoryIllustration categoryId={categoryId} size={32} />
+      {canTakeIngredient(categoryId) ? (
+        <Touchable
+          aria-label={ingredientName ? `Ingredient: ${ingredientName}` : 'Add ingredient'}
+          onPress={onChooseIngredient}
+          style={styles.ingredientButton}
+        >
+          <Text variant="heading" allowFontScaling={false}>
+            {categoryName}
+          </Text>
+          <View style={styles.ingredientRow}>
+            <Text
+              variant="control"
+              color="accent"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE}
+              style={styles.ingredientName}
+            >
+              {ingredientName ?? 'Add ingredient'}
+            </Text>
+            <Icon icon={ChevronDown} size={14} color="accent" />
+          </View>
+        </Touchable>
+      ) : (
+        <HeaderTitle>{categoryName}</HeaderTitle>
+      )}
+    </ScreenHeader>
+  );
+});
+
+const styles = StyleSheet.create({
+  ingredientButton: { flexShrink: 1, height: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  ingredientRow: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  ingredientName: { flexShrink: 1 },
+});
