@@ -7,7 +7,6 @@ import type { TrackerDisplay } from '@/domain/trackers/tracker-display';
 import { createChartLayout } from '../chart/chart-layout';
 import { EmptyPlot } from '../chart/empty-plot';
 import { TrackerChart } from '../chart/tracker-chart';
-import { Text } from '../text';
 
 type TrackerCardChartProps = { display: TrackerDisplay; width: number; height: number };
 
@@ -22,13 +21,7 @@ export function TrackerCardChart({ display, width, height }: TrackerCardChartPro
     projection: null,
   });
   if (plot === null) {
-    return (
-      <EmptyPlot minHeight={height}>
-        <Text variant="control" color="textMuted">
-          No readings in the last 30 days
-        </Text>
-      </EmptyPlot>
-    );
+    return <EmptyPlot message="No readings in the last 30 days" minHeight={height} />;
   }
   const layout = createChartLayout(plot, display, { width, height });
   return <TrackerChart layout={layout} tracker={tracker} formatOptions={formatOptions} />;

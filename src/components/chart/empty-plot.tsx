@@ -3,12 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/theme/use-theme';
 
-type EmptyPlotProps = { minHeight: number; children: ReactNode };
+import { Text } from '../text';
+
+type EmptyPlotProps = { message: string; minHeight: number; children?: ReactNode };
 
 const GRID_LINE_COUNT = 5;
 
 /** A chart's grid with a message instead of a line. */
-export function EmptyPlot({ minHeight, children }: EmptyPlotProps): ReactElement {
+export function EmptyPlot({ message, minHeight, children }: EmptyPlotProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={[styles.plot, { minHeight }]}>
@@ -17,7 +19,12 @@ export function EmptyPlot({ minHeight, children }: EmptyPlotProps): ReactElement
           <View key={lineIndex} style={[styles.gridLine, { backgroundColor: colors.border }]} />
         ))}
       </View>
-      <View style={[styles.message, { backgroundColor: colors.surface }]}>{children}</View>
+      <View style={[styles.message, { backgroundColor: colors.surface }]}>
+        <Text variant="control" color="textMuted" style={styles.text}>
+          {message}
+        </Text>
+        {children}
+      </View>
     </View>
   );
 }
@@ -26,5 +33,6 @@ const styles = StyleSheet.create({
   plot: { alignItems: 'center', justifyContent: 'center' },
   grid: { position: 'absolute', inset: 0, justifyContent: 'space-between', paddingVertical: 8 },
   gridLine: { height: 1, opacity: 0.6 },
+  text: { textAlign: 'center' },
   message: { alignItems: 'center', gap: 2, paddingHorizontal: 14, paddingVertical: 6 },
 });

@@ -9,7 +9,6 @@ import {
   type FormattedQuantity,
 } from '../units/formatted-quantity';
 import type { DisplayUnit } from '../units/unit-definition';
-
 import type { TrackerUnit } from './tracker';
 import { convertToDisplayValue, getDisplayUnit } from './tracker-unit';
 
@@ -29,7 +28,9 @@ function getTrackerDecimalCount(value: number, unit: DisplayUnit): number {
 /** A reading that is exact at 3 decimals shows them: 42.195 km. */
 export function getReadingDecimalCount(value: number, unit: DisplayUnit): number {
   const roundingError = Math.abs(value - Number(value.toFixed(EXACT_DECIMAL_COUNT)));
-  const isExact = roundingError <= Math.abs(value) * EXACT_RELATIVE_TOLERANCE;
+  // A temperature's offset leaves an error that does not shrink with the value.
+  const magnitude = Math.max(Math.abs(value), unit.notation === 'temperature' ? 1 : 0);
+  const isExact = roundingError <= magnitude * EXACT_RELATIVE_TOLERANCE;
   return isExact ? EXACT_DECIMAL_COUNT : getTrackerDecimalCount(value, unit);
 }
 
@@ -67,16 +68,25 @@ function applyClockNotation(
   return { ...duration, parts: [{ numberText, symbol: '', displaySymbol: '' }] };
 }
 
+/** Formats a reading's `value`, which is in the display unit. */
+export function formatDisplayValue(
+  value: number,
+  trackerUnit: TrackerUnit,
+  formatOptions: FormatOptions,
+): FormattedQuantity {
+  const unit = getDisplayUnit(trackerUnit);
+  const quantity = formatComputedValue(value, unit, formatOptions, getReadingDecimalCount);
+  return applyClockNotation(quantity, unit, formatOptions);
+}
+
 /** Formats a stored value, such as a reading or a goal, in the tracker's display unit. */
 export function formatReadingValue(
   valueBase: number,
   trackerUnit: TrackerUnit,
   formatOptions: FormatOptions,
 ): FormattedQuantity {
-  const unit = getDisplayUnit(trackerUnit);
   const value = convertToDisplayValue(valueBase, trackerUnit);
-  const quantity = formatComputedValue(value, unit, formatOptions, getReadingDecimalCount);
-  return applyClockNotation(quantity, unit, formatOptions);
+  return formatDisplayValue(value, trackerUnit, formatOptions);
 }
 
 /** Formats a trend or projected `value`, which is in the display unit. */

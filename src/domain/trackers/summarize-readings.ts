@@ -1,4 +1,4 @@
-import { getSpokenText, type FormattedQuantity } from '../units/formatted-quantity';
+import { getDisplayText, getSpokenText, type FormattedQuantity } from '../units/formatted-quantity';
 import { formatLatestChange } from './change';
 import { formatInlineDate, formatRelativeDate } from './format-date';
 import { formatReadingValue } from './format-tracker-value';
@@ -36,4 +36,19 @@ export function summarizeReadings({
     dateText: formatRelativeDate(latestDay, dateOptions),
     spokenText: change === null ? spokenReading : `${spokenReading}, ${change.spokenText}`,
   };
+}
+
+/** "Last reading 79.4 kg, yesterday". */
+export function describeLastReading(display: TrackerDisplay): string {
+  const lastReading = display.readings.at(-1);
+  if (lastReading === undefined) {
+    return 'No readings yet';
+  }
+  const quantity = formatReadingValue(
+    lastReading.valueBase,
+    display.tracker,
+    display.formatOptions,
+  );
+  const dateText = formatInlineDate(getReadingDay(lastReading), display.dateOptions);
+  return `Last reading ${getDisplayText(quantity)}, ${dateText}`;
 }

@@ -1,0 +1,1 @@
+export { ReadingEditorScreen as default } from '@/features/reading-editor/reading-editor-screen';

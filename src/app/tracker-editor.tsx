@@ -1,0 +1,1 @@
+export { TrackerEditorScreen as default } from '@/features/tracker-editor/tracker-editor-screen';

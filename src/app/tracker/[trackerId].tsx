@@ -1,0 +1,1 @@
+export { TrackerDetailScreen as default } from '@/features/tracker-detail/tracker-detail-screen';

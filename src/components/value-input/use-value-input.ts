@@ -1,0 +1,91 @@
+import { useMemo, useState } from 'react';
+
+import { applyKey } from '@/domain/keypad/apply-key';
+import { focusField, type KeypadKey, type KeypadState } from '@/domain/keypad/keypad-state';
+import type { TrackerUnit } from '@/domain/trackers/tracker';
+import {
+  createInitialFieldTexts,
+  createValueKeypadState,
+  getInputUnit,
+  isValueEdited,
+  parseValueInput,
+} from '@/domain/trackers/value-input';
+import { createInputFieldTexts, parseFieldTexts } from '@/domain/units/field-texts';
+import type { DisplayUnit } from '@/domain/units/unit-definition';
+
+import { useShake } from '../keypad/use-shake';
+import { useStableCallback } from '../use-stable-callback';
+
+export type ValueInput = {
+  unit: DisplayUnit;
+  keypadState: KeypadState;
+  /** In the display unit. */
+  value: number;
+  isEdited: boolean;
+  errorMessage: string | null;
+  shakeStyle: ReturnType<typeof useShake>['shakeStyle'];
+  pressKey: (key: KeypadKey) => void;
+  setFocusedField: (fieldIndex: number) => void;
+  setRulerValue: (value: number) => void;
+  /** Returns the value in the base unit, or shows the error and returns null. */
+  submitValue: () => number | null;
+};
+
+/** The state of a reading's or goal's value while it is entered by keypad and ruler. */
+export function useValueInput(
+  trackerUnit: TrackerUnit,
+  initialValueBase: number | null,
+  playEffect: (effect: 'tick' | 'key-press' | 'error') => void,
+): ValueInput {
+  const unit = useMemo(
+    () => getInputUnit(trackerUnit, initialValueBase),
+    [trackerUnit, initialValueBase],
+  );
+  const [keypadState, setKeypadState] = useState(() =>
+    createValueKeypadState(createInitialFieldTexts(initialValueBase, trackerUnit), unit),
+  );
+  const [isSubmitRefused, setIsSubmitRefused] = useState(false);
+  const { shakeStyle, startShake } = useShake();
+  const { fieldTexts } = keypadState;
+  const value = parseFieldTexts(fieldTexts, unit);
+  const { valueBase, errorMessage } = parseValueInput(fieldTexts, trackerUnit, initialValueBase);
+
+  const pressKey = useStableCallback((key: KeypadKey) => {
+    const nextState = applyKey(keypadState, key, unit);
+    if (nextState === null) {
+      playEffect('error');
+      startShake();
+      return;
+    }
+    playEffect('key-press');
+    setKeypadState(nextState);
+    setIsSubmitRefused(false);
+  });
+
+  function setRulerValue(rulerValue: number): void {
+    playEffect('tick');
+    setKeypadState(createValueKeypadState(createInputFieldTexts(rulerValue, unit), unit));
+  }
+
+  function submitValue(): number | null {
+    if (valueBase === null) {
+      playEffect('error');
+      setIsSubmitRefused(true);
+    }
+    return valueBase;
+  }
+
+  return {
+    unit,
+    keypadState,
+    value,
+    isEdited: isValueEdited(fieldTexts, trackerUnit, initialValueBase),
+    // An empty field or a 0 can be the start of a valid number, so its error waits for Save.
+    errorMessage: value !== 0 || isSubmitRefused ? errorMessage : null,
+    shakeStyle,
+    pressKey,
+    setFocusedField: (fieldIndex) => setKeypadState(focusField(keypadState, fieldIndex, unit)),
+    setRulerValue,
+    submitValue,
+  };
+}

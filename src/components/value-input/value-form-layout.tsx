@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { GRID_GAP, SCREEN_MARGIN } from '@/theme/metrics';
+
+import { Button } from '../button';
+import { ActionBar } from '../screen/action-bar';
+import { useIsShortWindow } from '../use-window-layout';
+
+type ValueFormLayoutProps = {
+  /** A `ValuePanel` and any further fields. They scroll; the keypad and Save stay in place. */
+  children: ReactNode;
+  keypad: ReactNode;
+  onSave: () => void;
+};
+
+/** Room between the caret and the keyboard for the `ActionBar`. */
+const KEYBOARD_CLEARANCE = 92;
+const SHORT_WINDOW_GAP = 5;
+
+export function ValueFormLayout({ children, keypad, onSave }: ValueFormLayoutProps): ReactElement {
+  const gap = useIsShortWindow() ? SHORT_WINDOW_GAP : GRID_GAP;
+  return (
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.fields, { gap }]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <View style={[styles.keypad, { paddingTop: gap }]}>{keypad}</View>
+      <ActionBar>
+        <Button label="Save" onPress={onSave} />
+      </ActionBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN },
+  keypad: { paddingHorizontal: SCREEN_MARGIN },
+});

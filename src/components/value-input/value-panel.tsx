@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import { normalizeFieldTexts } from '@/domain/keypad/normalize-field-texts';
+import type { TrackerDisplay } from '@/domain/trackers/tracker-display';
+import { getMinimumDisplayValue } from '@/domain/trackers/tracker-unit';
+import { formatFieldTexts, getSpokenText } from '@/domain/units/formatted-quantity';
+import { CARD_PADDING } from '@/theme/metrics';
+
+import { ErrorText } from '../error-text';
+import { FractionChoices } from '../keypad/fraction-choices';
+import { QuantityFields } from '../quantity/quantity-fields';
+import { Ruler } from '../ruler/ruler';
+import { Surface, SURFACE_BORDER_WIDTH } from '../surface';
+import { Text } from '../text';
+import { useContentWidth, useIsShortWindow } from '../use-window-layout';
+import type { ValueInput } from './use-value-input';
+
+type ValuePanelProps = {
+  input: ValueInput;
+  display: TrackerDisplay;
+  /** Shown below the value unless it has an error. */
+  caption: string;
+  onFocus?: () => void;
+};
+
+/** The value's fields and ruler. It grows to fill the height that its siblings leave. */
+export function ValuePanel({ input, display, caption, onFocus }: ValuePanelProps): ReactElement {
+  const { tracker, formatOptions } = display;
+  const { unit, keypadState, errorMessage } = input;
+  const width = useContentWidth() - 2 * SURFACE_BORDER_WIDTH;
+  const isShortWindow = useIsShortWindow();
+  const fieldTexts = normalizeFieldTexts(keypadState.fieldTexts, unit);
+  return (
+    <Surface style={styles.panel}>
+      <View style={[styles.value, isShortWindow && styles.shortValue]}>
+        <Animated.View style={input.shakeStyle}>
+          <QuantityFields
+            unit={unit}
+            keypadState={keypadState}
+            separators={formatOptions}
+            color={tracker.color}
+            fontSize={isShortWindow ? 35 : 56}
+            maxWidth={width - CARD_PADDING}
+            onFocusField={(fieldIndex) => {
+              input.setFocusedField(fieldIndex);
+              onFocus?.();
+            }}
+          />
+        </Animated.View>
+        {errorMessage === null ? (
+          <Text variant="caption" color="textMuted" style={styles.caption}>
+            {caption}
+          </Text>
+        ) : (
+          <ErrorText message={errorMessage} style={styles.caption} />
+        )}
+      </View>
+      {keypadState.isChoosingFraction ? (
+        <FractionChoices onPressKey={input.pressKey} />
+      ) : (
+        <Ruler
+          label="Value ruler"
+          value={input.value}
+          spokenValue={getSpokenText(formatFieldTexts(fieldTexts, unit, formatOptions))}
+          minimumValue={getMinimumDisplayValue(tracker)}
+          unit={unit}
+          separators={formatOptions}
+          width={width}
+          onStep={input.setRulerValue}
+        />
+      )}
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flexGrow: 1 },
+  value: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    paddingVertical: 10,
+  },
+  shortValue: { gap: 1, paddingVertical: 3 },
+  caption: { paddingHorizontal: 8, textAlign: 'center' },
+});

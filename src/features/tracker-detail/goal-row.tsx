@@ -1,0 +1,48 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+
+import { Icon } from '@/components/icon';
+import { ListRow } from '@/components/list/list-row';
+import { QuantityText } from '@/components/quantity/quantity-text';
+import { useContentWidth } from '@/components/use-window-layout';
+import { formatReadingValue } from '@/domain/trackers/format-tracker-value';
+import { formatGoalProgress } from '@/domain/trackers/goal';
+import type { SeriesPoint } from '@/domain/trackers/series';
+import type { TrackerDisplay } from '@/domain/trackers/tracker-display';
+import { getSpokenText } from '@/domain/units/formatted-quantity';
+
+import { useTrackerNavigation } from './use-tracker-navigation';
+
+type GoalRowProps = { display: TrackerDisplay; recentSeries: readonly SeriesPoint[] };
+
+const VALUE_WIDTH_RATIO = 0.36;
+
+export function GoalRow({ display, recentSeries }: GoalRowProps): ReactElement {
+  const { tracker, readings, formatOptions } = display;
+  const { openGoalEditor } = useTrackerNavigation(tracker.id);
+  const valueWidth = useContentWidth() * VALUE_WIDTH_RATIO;
+  const chevron = <Icon icon={ChevronRight} size={18} color="textMuted" />;
+  if (tracker.goalValueBase === null) {
+    return <ListRow title="Set a goal" trailing={chevron} onPress={openGoalEditor} />;
+  }
+  const quantity = formatReadingValue(tracker.goalValueBase, tracker, formatOptions);
+  const latestReading = readings.at(-1);
+  const progress =
+    latestReading &&
+    formatGoalProgress(tracker, latestReading.valueBase, recentSeries, formatOptions);
+  const spokenGoal = `Goal: ${getSpokenText(quantity)}`;
+  return (
+    <ListRow
+      aria-label={progress ? `${spokenGoal}, ${progress.spokenText}` : spokenGoal}
+      title="Goal"
+      subtitle={progress?.displayText}
+      trailing={
+        <>
+          <QuantityText quantity={quantity} fontSize={21} maxWidth={valueWidth} />
+          {chevron}
+        </>
+      }
+      onPress={openGoalEditor}
+    />
+  );
+}
