@@ -22,8 +22,8 @@ export type QueryError =
 const NUMBER_PATTERN = new RegExp(NUMBER_SOURCE, 'g');
 /** Letters of any script: all but ASCII digits and punctuation, and the symbols of units. */
 const WORD_PATTERN = /[^ -@[-`{-~°²³′]+/g;
-/** A number, finished or not, alone or before a target: "1 1/", "5 to cm". */
-const MISSING_UNIT_PATTERN = /^[-\d.,:/ ]+(?:$|to\b)/i;
+/** A number, finished or not, with at most a target: "1 1/", "5 to cm", "cm in 5". */
+const MISSING_UNIT_PATTERN = /(?:^|^\D+ i[ns] )[-\d.,:/ ]+(?:$|to\b)/i;
 
 function hasOversizedNumber(text: string, decimalSeparator: string): boolean {
   return [...text.matchAll(NUMBER_PATTERN)].some(

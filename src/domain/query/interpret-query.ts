@@ -1,33 +1,47 @@
 import { diagnoseQuery, type QueryError } from './diagnose-query';
 import { matchQuery, type QueryLocale, type QueryMatch } from './match-query';
 import { CONNECTING_WORDS } from './split-query';
-import { listWordCompletions } from './vocabulary';
+import { listPhraseCompletions } from './vocabulary';
 
-export type QueryInterpretation =
+type QueryInterpretation =
   | {
       status: 'matched';
       matches: QueryMatch[];
-      /** What an unfinished last word was completed to. The screen has to show it. */
-      assumedWord: string | null;
+      /** What the unfinished end of the query was completed to. The screen has to show it. */
+      assumedName: string | null;
     }
   | { status: 'error'; error: QueryError };
 
-const LAST_WORD_PATTERN = /[a-z]+$/i;
-/** Whole symbols of units that the app lacks: "kW" is not an unfinished "kWh". */
-const UNSUPPORTED_SYMBOLS = ['w', 'kw', 'n', 'nm', 'therm'];
-/** Bounds the work for one keystroke. */
-const MAX_COMPLETION_COUNT = 6;
+type Completion = { phrase: string; completedQuery: string };
 
-/** "80 kg to l" is on its way to "lb", while "1 cup to g" and "5 kg to km" are finished. */
-function isUnfinishedWord(lastWord: string, error: QueryError): boolean {
-  if (UNSUPPORTED_SYMBOLS.includes(lastWord.toLowerCase())) {
-    return false;
-  }
-  if (error.reason === 'unknown-word') {
-    return error.word === lastWord;
+/** The last three words, the last two and the last one. */
+const ENDING_PATTERNS = [/(?:[a-z]+[ -]){2}[a-z]*$/i, /[a-z]+[ /-][a-z]*$/i, /[a-z]+$/i];
+/** Whole symbols of units that the app lacks: "kW" is not an unfinished "kWh". */
+const UNSUPPORTED_SYMBOL_PATTERN = /(?:^|[^a-z])(?:k?w|nm?|therm|(?:kilo)?watt) ?$/i;
+/** Bounds the work for one keystroke. */
+const MAX_COMPLETION_COUNT = 5;
+
+function listCompletions(query: string): Completion[] {
+  return ENDING_PATTERNS.flatMap((pattern) => {
+    const match = pattern.exec(query);
+    if (match === null) {
+      return [];
+    }
+    const textBefore = query.slice(0, match.index);
+    return listPhraseCompletions(match[0].replaceAll('-', ' ')).map((phrase) => ({
+      phrase,
+      completedQuery: textBefore + phrase,
+    }));
+  }).slice(0, MAX_COMPLETION_COUNT);
+}
+
+/** "180 cm to f" is a prefix of "180 cm to ft", while "5 kg to km" is finished. */
+function canBeUnfinished(query: string, { reason }: QueryError): boolean {
+  if (reason === 'category-mismatch') {
+    return / [a-z]$/i.test(query);
   }
   return (
-    error.reason === 'syntax' || (error.reason === 'category-mismatch' && lastWord.length === 1)
+    (reason === 'unknown-word' || reason === 'syntax') && !UNSUPPORTED_SYMBOL_PATTERN.test(query)
   );
 }
 
@@ -35,18 +49,15 @@ function isUnfinishedWord(lastWord: string, error: QueryError): boolean {
 export function interpretQuery(query: string, locale: QueryLocale): QueryInterpretation {
   const matches = matchQuery(query, locale);
   if (matches.length > 0) {
-    return { status: 'matched', matches, assumedWord: null };
+    return { status: 'matched', matches, assumedName: null };
   }
   const error = diagnoseQuery(query, locale);
-  const [lastWord] = LAST_WORD_PATTERN.exec(query) ?? [];
-  if (lastWord === undefined || !isUnfinishedWord(lastWord, error)) {
-    return { status: 'error', error };
-  }
-  for (const completion of listWordCompletions(lastWord).slice(0, MAX_COMPLETION_COUNT)) {
-    const completedMatches = matchQuery(query.replace(LAST_WORD_PATTERN, completion), locale);
+  const completions = canBeUnfinished(query, error) ? listCompletions(query) : [];
+  for (const { phrase, completedQuery } of completions) {
+    const completedMatches = matchQuery(completedQuery, locale);
     if (completedMatches.length > 0) {
-      const assumedWord = CONNECTING_WORDS.includes(completion) ? null : completion;
-      return { status: 'matched', matches: completedMatches, assumedWord };
+      const assumedName = CONNECTING_WORDS.includes(phrase) ? null : phrase;
+      return { status: 'matched', matches: completedMatches, assumedName };
     }
   }
   return { status: 'error', error };

@@ -12,7 +12,7 @@ export type NormalizedQuery = {
 };
 
 const FILLER_PATTERN =
-  /\b(?:how (?:many|much|long|far|tall|high|heavy|hot|cold|fast|big)|what(?:'?s)?|convert(?:er|ed)?|conversion|please|about|around|roughly|approx(?:imately)?|there|do(?:es)?|weighs?)\b\.?|[?!≈~•]|\.$/gi;
+  /\b(?:how(?: (?:many?|much?|long|far|tall|high|heavy|hot|cold|fast|big))?|what(?:'?s)?|convert(?:er|ed)?|conversion|please|about|around|roughly|approx(?:imately)?|there|do(?:es)?|weighs?)\b\.?|[?!≈~•]|\.$/gi;
 /** Words in a recipe that leave the weight as it is, unlike "sifted" or "heaped". */
 const PREPARATION_PATTERN =
   /,? ?\b(?:softened|melted|chilled|cold|(?:luke)?warm|hot|level|(?:at )?room temperature|packed(?= light| dark))\b/gi;

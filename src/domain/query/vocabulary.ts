@@ -5,43 +5,52 @@ import { CONNECTING_WORDS } from './split-query';
 import { UNIT_ALIASES } from './unit-aliases';
 import { createUnitKey } from './unit-key';
 
-const WORD_PATTERN = /[a-z]+/g;
+type Vocabulary = {
+  /** Lower-case names of units and ingredients, and connecting words. Shortest first. */
+  phrases: string[];
+  /** The unit key of each word that can stand beside a number or an ingredient. */
+  wordKeys: Set<string>;
+};
 
-const UNIT_NAMES = [
-  // An id supplies the US spelling: "meter" for "Metres".
-  ...UNITS.flatMap(({ name, symbol, singularName, id }) => [name, symbol, singularName, id]),
-  ...Object.keys(UNIT_ALIASES),
-];
-
-function listWords(names: readonly string[]): string[] {
-  return [...new Set(names.join(' ').toLowerCase().match(WORD_PATTERN))];
+function createVocabulary(): Vocabulary {
+  const unitPhrases = [
+    ...CONNECTING_WORDS,
+    // An id supplies the US spelling: "meter" for "Metres".
+    ...UNITS.flatMap((unit) => [
+      unit.singularName,
+      unit.name,
+      unit.symbol,
+      unit.id.replaceAll('-', ' '),
+    ]),
+    ...Object.keys(UNIT_ALIASES),
+    ...TARGET_NAMES,
+  ].map((phrase) => phrase.toLowerCase());
+  const unitWords = new Set(unitPhrases.join(' ').match(/[a-z]+/g));
+  return {
+    phrases: [...new Set([...unitPhrases, ...INGREDIENT_NAMES])].sort(
+      (first, second) => first.length - second.length,
+    ),
+    wordKeys: new Set([...unitWords].map(createUnitKey)),
+  };
 }
 
-let vocabulary: { knownWords: string[]; keys: Set<string> } | undefined;
+let vocabulary: Vocabulary | undefined;
 
 /** Built on first use, to keep it out of the app's start-up. */
-function getVocabulary(): NonNullable<typeof vocabulary> {
-  if (vocabulary === undefined) {
-    const unitWords = listWords([...CONNECTING_WORDS, ...UNIT_NAMES, ...TARGET_NAMES]);
-    vocabulary = {
-      knownWords: listWords([...unitWords, ...INGREDIENT_NAMES]).sort(
-        (first, second) => first.length - second.length,
-      ),
-      keys: new Set(unitWords.map(createUnitKey)),
-    };
-  }
+function getVocabulary(): Vocabulary {
+  vocabulary ??= createVocabulary();
   return vocabulary;
 }
 
 /** True for a connecting word, and for any word in the name of a unit. */
 export function isKnownWord(word: string): boolean {
-  return getVocabulary().keys.has(createUnitKey(word));
+  return getVocabulary().wordKeys.has(createUnitKey(word));
 }
 
-/** The words of units and ingredients that continue `prefix`, shortest first. */
-export function listWordCompletions(prefix: string): string[] {
+/** The phrases that continue `prefix`, shortest first. */
+export function listPhraseCompletions(prefix: string): string[] {
   const lowercasePrefix = prefix.toLowerCase();
-  return getVocabulary().knownWords.filter(
-    (word) => word !== lowercasePrefix && word.startsWith(lowercasePrefix),
+  return getVocabulary().phrases.filter(
+    (phrase) => phrase.startsWith(lowercasePrefix) && phrase !== lowercasePrefix,
   );
 }

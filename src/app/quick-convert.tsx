@@ -1,0 +1,1 @@
+export { QuickConvertScreen as default } from '@/features/quick-convert/quick-convert-screen';
