@@ -5,7 +5,7 @@ import { createCsvFileName } from '@/domain/csv/create-csv-file-name';
 import { formatReadingsCsv } from '@/domain/csv/format-readings-csv';
 import type { OutputFile } from '@/services/services';
 import { useServices } from '@/services/use-services';
-import { selectReadingsByTrackerId } from '@/store/readings-slice';
+import { selectTrackerReadings } from '@/store/readings-slice';
 import { useAppSelector } from '@/store/store-hooks';
 import { selectTrackerById } from '@/store/trackers-slice';
 
@@ -25,7 +25,7 @@ export function useCsvExport(trackerId: string): CsvExport {
   const { files } = useServices();
   const { decimalSeparator } = useLocale();
   const tracker = useAppSelector((state) => selectTrackerById(state, trackerId));
-  const readings = useAppSelector((state) => selectReadingsByTrackerId(state)[trackerId]);
+  const readings = useAppSelector((state) => selectTrackerReadings(state, trackerId));
   const isExporting = useRef(false);
 
   async function exportCsv(
@@ -39,7 +39,7 @@ export function useCsvExport(trackerId: string): CsvExport {
       const outcome = await writeFile({
         name: createCsvFileName(tracker.name, new Date()),
         mimeType: 'text/csv',
-        text: formatReadingsCsv(tracker, readings ?? [], decimalSeparator),
+        text: formatReadingsCsv(tracker, readings, decimalSeparator),
       });
       return outcome === 'saved' ? { message: 'CSV file saved', isError: false } : null;
     } catch {

@@ -1,14 +1,14 @@
 import { unparse } from 'papaparse';
 
 import { removeFloatingPointNoise, trimTrailingZeros } from '../numbers/decimal-text';
+import { getWallClock, MINUTE_MS } from '../trackers/local-time';
 import type { Reading } from '../trackers/reading';
 import type { Tracker } from '../trackers/tracker';
-import type { TrackerType } from '../trackers/tracker-type';
+import { TRACKER_TYPE_NAMES } from '../trackers/tracker-type';
 import { convertFromBase, convertToBase } from '../units/convert-value';
 import { createDecimalFieldTexts } from '../units/field-texts';
 import { joinClockFields } from '../units/formatted-quantity';
 import { getUnit, type Unit } from '../units/units';
-
 import { escapeFormula } from './formula-escape';
 
 type ValueFormat = { unitSymbol: string; formatValue: (valueBase: number) => string };
@@ -16,17 +16,6 @@ type ValueFormat = { unitSymbol: string; formatValue: (valueBase: number) => str
 /** Without it, Excel reads UTF-8 in the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';
 const ENTERED_DECIMAL_COUNT = 9;
-const MS_PER_MINUTE = 60_000;
-
-const VALUE_HEADERS: Record<TrackerType, string> = {
-  weight: 'Weight',
-  height: 'Height',
-  waist: 'Waist',
-  distance: 'Distance',
-  temperature: 'Temperature',
-  'run-time': 'Run time',
-  custom: 'Value',
-};
 
 /** Gives the number as it was entered if that was in `unit`, and otherwise all reliable digits. */
 function formatDecimal(valueBase: number, unit: Unit): string {
@@ -67,7 +56,7 @@ function getValueFormat(tracker: Tracker): ValueFormat {
 
 /** The prefix keeps the sign from starting a formula: "UTC+05:30". */
 function formatUtcOffset(utcOffsetMinutes: number): string {
-  const clockText = new Date(Math.abs(utcOffsetMinutes) * MS_PER_MINUTE).toISOString();
+  const clockText = new Date(Math.abs(utcOffsetMinutes) * MINUTE_MS).toISOString();
   return `UTC${utcOffsetMinutes < 0 ? '-' : '+'}${clockText.slice(11, 16)}`;
 }
 
@@ -79,19 +68,18 @@ export function formatReadingsCsv(
 ): string {
   const isDecimalComma = decimalSeparator === ',';
   const { unitSymbol, formatValue } = getValueFormat(tracker);
-  const valueHeader = VALUE_HEADERS[tracker.type] + (unitSymbol === '' ? '' : ` (${unitSymbol})`);
-  const rows = readings.map(({ valueBase, takenAt, utcOffsetMinutes, note }) => {
-    const localText = new Date(
-      Date.parse(takenAt) + utcOffsetMinutes * MS_PER_MINUTE,
-    ).toISOString();
-    const valueText = formatValue(valueBase);
+  const valueName = tracker.type === 'custom' ? 'Value' : TRACKER_TYPE_NAMES[tracker.type];
+  const valueHeader = unitSymbol === '' ? valueName : `${valueName} (${unitSymbol})`;
+  const rows = readings.map((reading) => {
+    const localText = getWallClock(reading).toISOString();
+    const valueText = formatValue(reading.valueBase);
     return [
       localText.slice(0, 10),
       localText.slice(11, 19),
       isDecimalComma ? valueText.replace('.', ',') : valueText,
       // The escapeFormulae option of papaparse would turn negative values into text as well.
-      escapeFormula(note),
-      formatUtcOffset(utcOffsetMinutes),
+      escapeFormula(reading.note),
+      formatUtcOffset(reading.utcOffsetMinutes),
     ];
   });
   const headers = ['Date', 'Time of day', valueHeader, 'Note', 'UTC offset'];

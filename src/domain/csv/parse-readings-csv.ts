@@ -1,0 +1,61 @@
+import { MAX_READING_COUNT } from '../trackers/reading';
+import type { ColumnIndexes, CsvLayout, CsvOptions, CsvResult, SkippedRow } from './csv-types';
+import { readTable } from './read-table';
+import { getCell } from './table/parse-csv-rows';
+import { parseCsvTables } from './table/parse-csv-tables';
+import { listRowGroups } from './table/row-groups';
+import { selectColumns } from './table/select-columns';
+import type { CsvTable } from './table/split-tables';
+
+/** Bounds the work on a huge file. It is above the limit on readings, since rows can be skipped. */
+const MAX_VALUE_COUNT = 2 * MAX_READING_COUNT;
+const MAX_EXAMPLE_LENGTH = 40;
+
+function describeLayout(table: CsvTable, columnIndexes: ColumnIndexes): CsvLayout {
+  const columns = table.headers.map((header, columnIndex) => {
+    const cell = table.rows.find(({ cells }) => cells[columnIndex])?.cells[columnIndex] ?? '';
+    const isLong = cell.length > MAX_EXAMPLE_LENGTH;
+    return { header, exampleText: isLong ? `${cell.slice(0, MAX_EXAMPLE_LENGTH)}…` : cell };
+  });
+  const lastUsedIndex = columns.findLastIndex(({ header, exampleText }) => header || exampleText);
+  return {
+    columns: columns.slice(0, lastUsedIndex + 1),
+    columnIndexes,
+    groups: listRowGroups(table, columnIndexes.value),
+  };
+}
+
+function listOtherTableRows(tables: CsvTable[], selectedTable: CsvTable): SkippedRow[] {
+  return tables
+    .filter((table) => table !== selectedTable)
+    .flatMap(({ rows }) => rows)
+    .map(({ lineNumber }) => ({ lineNumber, skipReason: 'other-table' }));
+}
+
+/** Reads one tracker's readings from any table of dated values, or says what it needs to know. */
+export function parseReadingsCsv(csvText: string, options: CsvOptions): CsvResult {
+  const csv = parseCsvTables(csvText);
+  if (csv.status !== 'ok') {
+    return csv;
+  }
+  const { tables, delimiter } = csv;
+  // The user's columns are indexes into the selected table, so they take no part in selecting it.
+  const target = { ...options, columnIndexes: {} };
+  const table =
+    tables.find((candidate) => selectColumns(candidate, target).value !== null) ?? tables[0];
+  const columnIndexes = selectColumns(table, options);
+  const valueCount = table.rows.filter((row) => getCell(row, columnIndexes.value) !== '').length;
+  if (valueCount > MAX_VALUE_COUNT) {
+    return { status: 'error', cause: 'too-many-rows' };
+  }
+
+  const layout = describeLayout(table, columnIndexes);
+  const result = readTable(table, delimiter, columnIndexes, options);
+  if (!('skippedRows' in result)) {
+    return { ...result, layout };
+  }
+  const skippedRows = result.skippedRows
+    .concat(listOtherTableRows(tables, table))
+    .sort((first, second) => first.lineNumber - second.lineNumber);
+  return { ...result, skippedRows, layout };
+}

@@ -1,0 +1,54 @@
+import type { ColumnIndexes, CsvOptions, TableResult } from './csv-types';
+import { readRowDates } from './dates/read-row-dates';
+import { resolveDateOrder } from './dates/resolve-date-order';
+import { readReadings } from './read-readings';
+import { filterRows } from './table/filter-rows';
+import { UTC_OFFSET_NAMES } from './table/header-names';
+import { findNamedColumn, type CsvTable } from './table/split-tables';
+import { createValueReader } from './values/create-value-reader';
+import { createValueColumn } from './values/value-column';
+
+/** The skipped rows of the result are in no particular order. */
+export function readTable(
+  table: CsvTable,
+  delimiter: string,
+  columnIndexes: ColumnIndexes,
+  options: CsvOptions,
+): TableResult {
+  if (columnIndexes.date === null || columnIndexes.value === null) {
+    return { status: 'needs-columns' };
+  }
+  const { datedRows, skippedRows: undatedRows } = readRowDates(table.rows, columnIndexes);
+  const dateOrder = resolveDateOrder(datedRows, options.dateOrder);
+  if (typeof dateOrder !== 'string') {
+    return dateOrder;
+  }
+  const { includedRows, skippedRows: excludedRows } = filterRows(
+    datedRows,
+    table,
+    columnIndexes.value,
+    options.groupNames,
+  );
+  const valueReader = createValueReader(
+    createValueColumn(table, columnIndexes.value, options.categoryId),
+    includedRows.map(({ row }) => row),
+    delimiter,
+    options,
+  );
+  if (valueReader.status !== 'ok') {
+    return valueReader;
+  }
+  const result = readReadings(includedRows, {
+    dateOrder,
+    readValue: valueReader.readValue,
+    noteIndex: columnIndexes.note,
+    utcOffsetIndex: findNamedColumn(table, UTC_OFFSET_NAMES),
+  });
+  if (result.status !== 'ok') {
+    return result;
+  }
+  const skippedRows = undatedRows.concat(excludedRows, result.skippedRows);
+  return result.readings.length === 0
+    ? { status: 'error', cause: 'no-usable-rows', skippedRows }
+    : { ...result, skippedRows };
+}

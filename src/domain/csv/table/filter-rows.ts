@@ -1,0 +1,43 @@
+import type { SkippedRow, SkipReason } from '../csv-types';
+import type { DatedRow } from '../dates/read-row-dates';
+import { GROUP_NAMES } from './header-names';
+import { getCell, type CsvRow } from './parse-csv-rows';
+import { findNamedColumn, type CsvTable } from './split-tables';
+
+/** An unquoted delimiter, as in "68,4", splits a cell and shifts the cells after it. */
+function hasExtraCells({ cells }: CsvRow, columnCount: number, valueIndex: number): boolean {
+  if (cells.length <= columnCount) {
+    return false;
+  }
+  const isValueSplit = /^\d+,\d+$/.test(cells.slice(valueIndex, valueIndex + 2).join());
+  return isValueSplit || cells.slice(columnCount).some((cell) => cell !== '');
+}
+
+/** Keeps the rows that fit the header and belong to one of `groupNames`, if those are given. */
+export function filterRows(
+  datedRows: readonly DatedRow[],
+  table: CsvTable,
+  valueIndex: number,
+  groupNames: readonly string[] | undefined,
+): { includedRows: DatedRow[]; skippedRows: SkippedRow[] } {
+  const groupIndex = findNamedColumn(table, GROUP_NAMES);
+
+  function findSkipReason(row: CsvRow): SkipReason | null {
+    if (groupNames !== undefined && !groupNames.includes(getCell(row, groupIndex))) {
+      return 'other-group';
+    }
+    return hasExtraCells(row, table.headers.length, valueIndex) ? 'extra-cells' : null;
+  }
+
+  const includedRows: DatedRow[] = [];
+  const skippedRows: SkippedRow[] = [];
+  for (const datedRow of datedRows) {
+    const skipReason = findSkipReason(datedRow.row);
+    if (skipReason === null) {
+      includedRows.push(datedRow);
+    } else {
+      skippedRows.push({ lineNumber: datedRow.row.lineNumber, skipReason });
+    }
+  }
+  return { includedRows, skippedRows };
+}

@@ -1,0 +1,92 @@
+import type { TrackerUnit } from '../../trackers/tracker';
+import type { TrackerType } from '../../trackers/tracker-type';
+import { parseValueInput } from '../../trackers/value-input';
+import { setMinusSign } from '../../units/field-texts';
+import { getUnit, type UnitId } from '../../units/units';
+import type { AmbiguousNumberError, CsvOptions, SkipReason, UnitQuestion } from '../csv-types';
+import type { CsvRow } from '../table/parse-csv-rows';
+import { detectDecimalSeparator, findAmbiguousSeparator } from './decimal-separator';
+import { parseValueCell, type ValueContext } from './parse-value-cell';
+import type { ValueColumn } from './value-column';
+
+type RowValue = { status: 'ok'; valueBase: number; unitId: UnitId | null };
+
+export type ValueReader = (row: CsvRow) => RowValue | UnitQuestion | SkipReason;
+
+/** Scales write 0 for what they did not measure. */
+const BODY_TRACKER_TYPES: readonly TrackerType[] = ['weight', 'height', 'waist'];
+
+function resolveUnits(
+  columnUnitId: UnitId | null,
+  options: CsvOptions,
+): Pick<ValueContext, 'unitId' | 'clockUnitId'> {
+  const columnUnit = columnUnitId === null ? null : getUnit(columnUnitId);
+  // Under "st lb", a bare 12.8 may be stones, pounds or both.
+  const isCompound = columnUnit?.compoundFields !== undefined && columnUnit.notation !== 'pace';
+  const defaultClockUnitId = options.trackerType === 'run-time' ? 'minute' : null;
+  return {
+    unitId: (isCompound ? null : columnUnitId) ?? options.unitId ?? null,
+    clockUnitId: columnUnitId ?? options.unitId ?? defaultClockUnitId,
+  };
+}
+
+/** Returns the base value, or null where the reading editor would refuse `value`. */
+function convertValidValue(value: number, unitId: UnitId | null): number | null {
+  const unit = unitId === null ? null : getUnit(unitId);
+  const trackerUnit: TrackerUnit = unit
+    ? { categoryId: unit.categoryId, displayUnitId: unit.id }
+    : { categoryId: null, displayUnitId: null, unitLabel: '' };
+  const upperFieldTexts = unit?.compoundFields?.slice(1).map(() => '0') ?? [];
+  const fieldTexts = setMinusSign([...upperFieldTexts, String(Math.abs(value))], value < 0);
+  return parseValueInput(fieldTexts, trackerUnit, null).valueBase;
+}
+
+export function createValueReader(
+  column: ValueColumn,
+  rows: readonly CsvRow[],
+  delimiter: string,
+  options: CsvOptions,
+): { status: 'ok'; readValue: ValueReader } | AmbiguousNumberError {
+  const valueTexts = rows.map(column.getValueText);
+  const exampleText = valueTexts.find((text) => findAmbiguousSeparator(text) !== null);
+  const detectedSeparator =
+    exampleText === undefined
+      ? '.'
+      : detectDecimalSeparator(valueTexts, findAmbiguousSeparator(exampleText), delimiter);
+  const decimalSeparator = detectedSeparator ?? options.decimalSeparator;
+  if (decimalSeparator === undefined) {
+    return {
+      status: 'error',
+      cause: 'ambiguous-decimal-separator',
+      exampleText: exampleText ?? '',
+    };
+  }
+  const { categoryId, trackerType } = options;
+  const context = { categoryId, decimalSeparator, ...resolveUnits(column.unitId, options) };
+
+  function readValue(row: CsvRow): RowValue | UnitQuestion | SkipReason {
+    const text = column.getValueText(row);
+    if (text === '') {
+      return 'not-measured';
+    }
+    // "1,500" among values such as "5.48" is a slip, or a swim in meters among runs in kilometers.
+    if (
+      detectedSeparator !== null &&
+      (findAmbiguousSeparator(text) ?? detectedSeparator) !== detectedSeparator
+    ) {
+      return 'ambiguous-number';
+    }
+    const cell = parseValueCell(text, context);
+    if (cell.status !== 'ok') {
+      return cell.status === 'invalid' ? 'invalid-value' : { ...cell, exampleText: text };
+    }
+    const { value, unitId } = cell;
+    if (value === 0 && BODY_TRACKER_TYPES.includes(trackerType)) {
+      return 'not-measured';
+    }
+    const valueBase = convertValidValue(value, unitId);
+    return valueBase === null ? 'out-of-range' : { status: 'ok', valueBase, unitId };
+  }
+
+  return { status: 'ok', readValue };
+}
