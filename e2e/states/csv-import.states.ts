@@ -1,0 +1,131 @@
+import { type Page, test } from '@playwright/test';
+
+import { createStorageEntries } from '@/persistence/storage-entries';
+import { buildReading, buildState, buildTracker } from '@testing/builders';
+
+import { generateReadings } from '../../dev/demo-data/generate-readings';
+import { captureState } from '../support/capture-state';
+import { openApp } from '../support/open-app';
+
+const WEIGHT_ROUTE = '/csv-import?trackerId=tracker-1';
+const STORAGE_ENTRIES = createStorageEntries(
+  buildState({
+    trackers: [buildTracker()],
+    readings: [buildReading({ takenAt: '2026-01-05T07:00:00Z', valueBase: 80 })],
+  }),
+);
+const ACTIVITIES_CSV = `Activity Type,Date,Title,Distance,Time
+Running,01/04/2026 07:05,Canal loop,5.02,00:27:41
+Cycling,03/04/2026 09:30,Coast road,41.30,01:38:12
+Running,06/04/2026 18:10,Intervals,7.40,00:39:05
+Treadmill Running,09/04/2026 06:45,Gym,4.00,00:23:30
+Running,11/04/2026 08:00,Long run,12.60,01:11:52`;
+
+function createHistoryCsv() {
+  const rows = generateReadings({
+    trackerId: 'tracker-1',
+    readingCount: 1826,
+    now: new Date('2027-01-09T09:41:00Z'),
+    getTrendValue: (daysAgo) => 78 + daysAgo / 160 + 1.4 * Math.sin(daysAgo / 58),
+    noiseAmplitude: 0.4,
+  }).map(({ takenAt, valueBase }) => `${takenAt},${valueBase},14.2,`);
+  rows.splice(210, 0, '2022-08-08 07:12,,14.1,', '2022-08-09 07:03,,,', '2022-08-32,88.1,,');
+  const header = 'Date,"Weight (kg)","Fat mass (kg)",Comments';
+  return [header, ...rows, '2026-01-05 07:00,80,,After a run', '2031-01-01,77,,'].join('\n');
+}
+
+async function pressButton(page: Page, name: string | RegExp) {
+  await page.getByRole('button', { name }).last().click();
+}
+
+async function openFileChooser(page: Page) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, /^Choose (another )?file/);
+  return fileChooser;
+}
+
+async function pickFile(page: Page, content: string | Uint8Array, name = 'weight.csv') {
+  const fileChooser = await openFileChooser(page);
+  await fileChooser.setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
+  await page.getByRole('progressbar').waitFor({ state: 'detached' });
+}
+
+test('CSV import with no tracker', async ({ page }) => {
+  await openApp(page, { route: '/csv-import' });
+  await captureState(page, 'csv-import-start');
+  await pickFile(page, createHistoryCsv());
+  await captureState(page, 'csv-import-no-tracker');
+  await pressButton(page, 'Set up a tracker');
+  await captureState(page, 'csv-import-new-tracker');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Weight, New tracker');
+  await pressButton(page, /^Import/);
+  await page.getByRole('button', { name: 'Add reading' }).last().waitFor();
+  await captureState(page, 'csv-import-done');
+});
+
+test('CSV import preview', async ({ page }) => {
+  await openApp(page, { route: WEIGHT_ROUTE, storageEntries: STORAGE_ENTRIES });
+  await pickFile(page, 'Date,Weight (kg)\n2026-01-05 07:00,80');
+  await captureState(page, 'csv-import-nothing-new');
+  await pickFile(page, createHistoryCsv());
+  await captureState(page, 'csv-import-preview');
+  await page.getByText('Not measured').scrollIntoViewIfNeeded();
+  await captureState(page, 'csv-import-skipped-rows');
+  await pressButton(page, /^Value/);
+  await captureState(page, 'csv-import-column-picker');
+});
+
+test('CSV import questions', async ({ page }) => {
+  await openApp(page, { route: '/csv-import', storageEntries: STORAGE_ENTRIES });
+  await pickFile(page, ACTIVITIES_CSV, 'Activities.csv');
+  await captureState(page, 'csv-import-question-tracker');
+  await pressButton(page, /^Weight/);
+  await captureState(page, 'csv-import-question-column');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Distance, New tracker');
+  await page.getByRole('checkbox', { name: /^Running/ }).click();
+  await page.getByRole('checkbox', { name: /^Treadmill/ }).click();
+  await captureState(page, 'csv-import-question-rows');
+  await pressButton(page, 'Continue');
+  await captureState(page, 'csv-import-question-date');
+  await pressButton(page, /Day first/);
+  await captureState(page, 'csv-import-question-unit');
+  await pressButton(page, /^Kilometres/);
+  await captureState(page, 'csv-import-preview-answers');
+});
+
+test('CSV import errors', async ({ page }) => {
+  await openApp(page, { route: WEIGHT_ROUTE, storageEntries: STORAGE_ENTRIES });
+  const contentsByErrorName = {
+    empty: '',
+    'not-utf-8': new Uint8Array([0xff, 0xfe, 0x44, 0x00]),
+    'too-large': new Uint8Array(20_000_001),
+    'no-table': '{"schemaVersion":1}',
+    'unclosed-quote': 'Date,Weight (kg),Note\n2026-03-14,80,"tired\n2026-03-15,81,',
+    'too-many-rows': `Date,Weight (kg)\n${'2026-03-14,80\n'.repeat(100_001)}`,
+    'no-usable-rows': 'Date,Weight (kg)\n2031-03-14,80\n2026-03-15,--\n2026-03-16,heavy',
+  };
+  for (const [errorName, content] of Object.entries(contentsByErrorName)) {
+    await pickFile(page, content);
+    await captureState(page, `csv-import-error-${errorName}`);
+  }
+  const fileChooser = await openFileChooser(page);
+  await captureState(page, 'csv-import-progress');
+  const buffer = Buffer.from('Date,Weight (g)\n2026-03-14,"3,450"');
+  await fileChooser.setFiles({ name: 'baby.csv', mimeType: 'text/csv', buffer });
+  await captureState(page, 'csv-import-question-number');
+  await pressButton(page, /^Thousands/);
+  await captureState(page, 'csv-import-preview-one-reading');
+});
+
+test('CSV import at 200% text', async ({ page }) => {
+  await openApp(page, { route: `${WEIGHT_ROUTE}&fontScale=2`, storageEntries: STORAGE_ENTRIES });
+  await captureState(page, 'csv-import-start-large-text');
+  await pickFile(page, createHistoryCsv().replace('Weight (kg)', 'Weight'));
+  await captureState(page, 'csv-import-question-large-text');
+  await pressButton(page, /^Kilograms/);
+  await captureState(page, 'csv-import-preview-large-text');
+  await page.getByText('Date not recognised').scrollIntoViewIfNeeded();
+  await captureState(page, 'csv-import-skipped-rows-large-text');
+});

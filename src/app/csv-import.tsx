@@ -1,0 +1,1 @@
+export { CsvImportScreen as default } from '@/features/csv-import/csv-import-screen';

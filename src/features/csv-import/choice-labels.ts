@@ -1,0 +1,42 @@
+import type { ColumnRole, CsvLayout, DecimalSeparator } from '@/domain/csv/csv-types';
+import type { DateOrder } from '@/domain/csv/dates/parse-calendar-date';
+import type { Separators } from '@/domain/numbers/format-options';
+import { localizeNumberText } from '@/domain/numbers/localize-number-text';
+import { getUnit, type UnitId } from '@/domain/units/units';
+
+export const COLUMN_ROLE_LABELS: Record<ColumnRole, string> = {
+  date: 'Date',
+  time: 'Time',
+  value: 'Value',
+  note: 'Note',
+};
+
+export const DATE_ORDER_LABELS: Record<DateOrder, string> = {
+  'day-first': 'Day first',
+  'month-first': 'Month first',
+};
+
+export const DECIMAL_SEPARATOR_LABELS: Record<DecimalSeparator, string> = {
+  '.': 'Decimal point',
+  ',': 'Decimal comma',
+};
+
+export function getColumnLabel({ columns }: CsvLayout, columnIndex: number | null): string {
+  if (columnIndex === null) {
+    return 'None';
+  }
+  return columns[columnIndex]?.header || `Column ${columnIndex + 1}`;
+}
+
+export function getGroupLabel(groupName: string): string {
+  return groupName || 'Unlabelled';
+}
+
+export function formatRowCount(rowCount: number, separators: Separators): string {
+  return `${localizeNumberText(String(rowCount), separators)} ${rowCount === 1 ? 'row' : 'rows'}`;
+}
+
+/** The unit is only asked for a duration of two fields, which has no hours as well as seconds. */
+export function getSourceUnitLabel(unitId: UnitId): string {
+  return unitId === 'hour-minute-second' ? 'Minutes and seconds' : getUnit(unitId).name;
+}

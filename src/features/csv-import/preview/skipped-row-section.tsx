@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+
+import { ListRow } from '@/components/list/list-row';
+import { ListSection } from '@/components/list/list-section';
+import { Text } from '@/components/text';
+import type { SkippedRow } from '@/domain/csv/csv-types';
+import { useLocale } from '@/hooks/use-locale';
+import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/theme/text-styles';
+
+import { formatRowCount } from '../choice-labels';
+import { summarizeSkippedRows } from './summarize-skipped-rows';
+
+export function SkippedRowSection({
+  skippedRows,
+}: {
+  skippedRows: readonly SkippedRow[];
+}): ReactElement {
+  const locale = useLocale();
+  return (
+    <ListSection title="Skipped rows">
+      {summarizeSkippedRows(skippedRows).map(({ reasonText, lineText, rowCount }) => (
+        <ListRow
+          key={reasonText}
+          accessible
+          aria-label={`${reasonText}: ${lineText}`}
+          title={reasonText}
+          subtitle={lineText}
+          trailing={
+            <Text
+              variant="control"
+              color="textMuted"
+              maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE}
+            >
+              {formatRowCount(rowCount, locale)}
+            </Text>
+          }
+        />
+      ))}
+    </ListSection>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+
+import { ListSection } from '@/components/list/list-section';
+import type { DateOrderQuestion } from '@/domain/csv/csv-types';
+import { formatFullDate } from '@/domain/trackers/format-date';
+import { DAY_MS } from '@/domain/trackers/local-time';
+import { useDateOptions } from '@/hooks/use-date-options';
+
+import { DATE_ORDER_LABELS } from '../choice-labels';
+import type { ImportContext } from '../import-context';
+import { LinkRow } from '../link-row';
+import { ExampleCell } from './example-cell';
+import { QuestionLayout } from './question-layout';
+
+type DateOrderStepProps = { question: DateOrderQuestion; context: ImportContext };
+
+const DATE_ORDERS = ['day-first', 'month-first'] as const;
+
+export function DateOrderStep({ question, context }: DateOrderStepProps): ReactElement {
+  const dateOptions = useDateOptions();
+  return (
+    <QuestionLayout
+      title="Which date is this?"
+      message="The day or the month could come first. Your answer applies to every row."
+    >
+      <ExampleCell text={question.exampleText} color={context.tracker.color} />
+      <ListSection>
+        {DATE_ORDERS.map((dateOrder) => {
+          const { year, month, day } = question.exampleDates[dateOrder];
+          return (
+            <LinkRow
+              key={dateOrder}
+              title={formatFullDate(Date.UTC(year, month - 1, day) / DAY_MS, dateOptions)}
+              subtitle={DATE_ORDER_LABELS[dateOrder]}
+              onPress={() => context.onChoose({ dateOrder })}
+            />
+          );
+        })}
+      </ListSection>
+    </QuestionLayout>
+  );
+}
