@@ -2,7 +2,7 @@ import { nanoid } from '@reduxjs/toolkit';
 
 import type { Card } from './dashboards/card';
 import type { Dashboard } from './dashboards/dashboard';
-import { DEFAULT_SETTINGS, type Settings } from './settings';
+import { areDefaultSettings, DEFAULT_SETTINGS, type Settings } from './settings';
 import type { Reading } from './trackers/reading';
 import type { Tracker } from './trackers/tracker';
 
@@ -17,25 +17,29 @@ export type PersistedState = {
   readingsByTrackerId: Record<string, Reading[]>;
 };
 
+const INITIAL_DASHBOARD = { name: 'My dashboard', symbol: 'drafting-compass' } as const;
+
 /** The state of a fresh install. */
-export function createInitialState(
-  dashboardId: string = nanoid(),
-  createdAt: string = new Date().toISOString(),
-): PersistedState {
+export function createInitialState(): PersistedState {
+  const id = nanoid();
   return {
     settings: DEFAULT_SETTINGS,
-    activeDashboardId: dashboardId,
-    dashboards: [
-      {
-        id: dashboardId,
-        name: 'My dashboard',
-        symbol: 'drafting-compass',
-        sortIndex: 0,
-        createdAt,
-      },
-    ],
+    activeDashboardId: id,
+    dashboards: [{ id, ...INITIAL_DASHBOARD, sortIndex: 0, createdAt: new Date().toISOString() }],
     cards: [],
     trackers: [],
     readingsByTrackerId: {},
   };
+}
+
+/** True if `state` holds nothing that the user made or chose. */
+export function isInitialState({ settings, dashboards, cards, trackers }: PersistedState): boolean {
+  return (
+    areDefaultSettings(settings) &&
+    dashboards.length === 1 &&
+    dashboards[0]?.name === INITIAL_DASHBOARD.name &&
+    dashboards[0].symbol === INITIAL_DASHBOARD.symbol &&
+    cards.length === 0 &&
+    trackers.length === 0
+  );
 }

@@ -12,3 +12,8 @@ export const DEFAULT_SETTINGS: Settings = {
   isHapticsEnabled: true,
   decimalPlaces: 'auto',
 };
+
+export function areDefaultSettings(settings: Settings): boolean {
+  const names = Object.keys(DEFAULT_SETTINGS) as (keyof Settings)[];
+  return names.every((name) => settings[name] === DEFAULT_SETTINGS[name]);
+}

@@ -38,6 +38,10 @@ function decodeValues(values: Map<string, string>): Map<string, JsonObject> | nu
   return contentsByKey;
 }
 
+export function hasNewerVersion(snapshot: StorageSnapshot): boolean {
+  return decodeValues(snapshot.values) === null;
+}
+
 function parseContents(contentsByKey: Map<string, JsonObject>): Omit<StorageDamage, 'snapshot'> {
   const issuesByKey = new Map<string, ValidationIssue[]>();
   const trackerDocuments: TrackerDocument[] = [];

@@ -60,7 +60,9 @@ export function AppStack(): ReactElement {
           headerShown: false,
           ...OPTIONS_BY_ROUTE_NAME[route.name],
         })}
-        screenLayout={({ children }) => <RouteLayout>{children}</RouteLayout>}
+        screenLayout={({ children, options }) => (
+          <RouteLayout presentation={options.presentation}>{children}</RouteLayout>
+        )}
       />
     </ThemeProvider>
   );

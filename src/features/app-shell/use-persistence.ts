@@ -9,7 +9,8 @@ import { useAppDispatch } from '@/store/store-hooks';
 type Persistence = {
   /** Null until the first load has ended. */
   loadOutcome: LoadOutcome | null;
-  loadData: () => Promise<void>;
+  /** Resolves to true if the data loaded. */
+  loadData: () => Promise<boolean>;
 };
 
 /** Connects the store to storage for as long as the component is mounted. */
@@ -18,7 +19,11 @@ export function usePersistence(): Persistence {
   const dispatch = useAppDispatch();
   const [loadOutcome, setLoadOutcome] = useState<LoadOutcome | null>(null);
   const loadData = useCallback(
-    () => dispatch(loadStoredState(storage)).then(setLoadOutcome),
+    () =>
+      dispatch(loadStoredState(storage)).then((outcome) => {
+        setLoadOutcome(outcome);
+        return outcome.status === 'ok';
+      }),
     [dispatch, storage],
   );
 

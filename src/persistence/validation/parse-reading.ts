@@ -42,7 +42,7 @@ export function parseReading(input: unknown, trackerId: string): RecordResult<Re
   if (!isTimestamp(createdAt)) {
     return rejectField('createdAt');
   }
-  if (!isTimestamp(updatedAt)) {
+  if (updatedAt !== createdAt && !isTimestamp(updatedAt)) {
     return rejectField('updatedAt');
   }
   return {

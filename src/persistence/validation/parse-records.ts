@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 
-import type { RecordKind, ValidationIssue, ValidationResult } from './validation-issue';
+import type { RecordKind } from '@/domain/backup/record-counts';
+
+import type { ValidationIssue, ValidationResult } from './validation-issue';
 
 export type RecordResult<Output> =
   { record: Output; issue?: undefined } | { issue: Omit<ValidationIssue, 'recordKind'> };

@@ -1,4 +1,4 @@
-import { compareTimestamps } from '@/domain/timestamp';
+import { compareByTakenAt } from '@/domain/trackers/sorted-readings';
 
 import type { TrackerDocument } from '../documents';
 import { isJsonObject } from '../json-object';
@@ -18,6 +18,6 @@ export function parseTrackerDocument(input: unknown): ValidationResult<TrackerDo
   const { output: readings, issues } = parseRecords('reading', content.readings, (item) =>
     parseReading(item, tracker.id),
   );
-  readings.sort((a, b) => compareTimestamps(a.takenAt, b.takenAt));
+  readings.sort(compareByTakenAt);
   return { output: { tracker, readings }, issues };
 }

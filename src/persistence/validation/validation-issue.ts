@@ -1,7 +1,7 @@
-export type RecordKind = 'settings' | 'dashboard' | 'card' | 'tracker' | 'reading';
+import type { RecordKind } from '@/domain/backup/record-counts';
 
 export type ValidationIssue = {
-  recordKind: RecordKind;
+  recordKind: RecordKind | 'settings';
   cause: 'invalid' | 'duplicate-id' | 'broken-reference' | 'missing-list';
   /** The property at fault, where there is one. */
   field?: string;

@@ -1,0 +1,49 @@
+import { test } from '@playwright/test';
+
+import { createStorageEntries } from '@/persistence/storage-entries';
+
+import { createDemoState } from '../../dev/demo-data/create-demo-state';
+import { captureState } from '../support/capture-state';
+import { openApp } from '../support/open-app';
+
+const DEMO_ENTRIES = createStorageEntries(createDemoState('2027-01-09T09:41:00Z'));
+
+test('one damaged tracker', async ({ page }) => {
+  const storageEntries = { ...DEMO_ENTRIES, 'tracker:waist': '{"schemaVer' };
+  await openApp(page, { route: '/settings', storageEntries });
+  await captureState(page, 'recovery-damaged');
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByText('About and privacy').scrollIntoViewIfNeeded();
+  await captureState(page, 'recovery-archive');
+});
+
+test('nothing readable', async ({ page }) => {
+  await openApp(page, { storageEntries: { main: '{"schemaVer' } });
+  await captureState(page, 'recovery-unreadable');
+});
+
+test('data from a newer version', async ({ page }) => {
+  await openApp(page, { storageEntries: { main: '{"schemaVersion":99}' } });
+  await captureState(page, 'recovery-newer-version');
+});
+
+test('rendering error', async ({ page }) => {
+  await openApp(page, { route: '/settings' });
+  // The example under "Decimal places" calls this while it renders.
+  await page.evaluate(`
+    console.error = () => {};
+    Number.prototype.toExponential = () => { throw new Error('Injected rendering error'); };
+    undefined;
+  `);
+  await page.getByRole('radio', { name: '2 decimal places' }).click();
+  await captureState(page, 'recovery-rendering-error');
+});
+
+test('failed save', async ({ page }) => {
+  await openApp(page, { route: '/settings?storageFull', storageEntries: DEMO_ENTRIES });
+  await page.getByRole('switch', { name: 'Haptics' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await captureState(page, 'save-failed');
+  await page.getByRole('button', { name: /^Oven/ }).click();
+  await captureState(page, 'save-failed-modal');
+});

@@ -1,0 +1,109 @@
+import { test, type Page } from '@playwright/test';
+
+import { createBackupFile } from '@/persistence/create-backup-file';
+import { createStorageEntries } from '@/persistence/storage-entries';
+import { buildConverterCard, buildDashboard, buildState, buildTracker } from '@testing/builders';
+
+import { createDemoState } from '../../dev/demo-data/create-demo-state';
+import { captureState } from '../support/capture-state';
+import { openApp } from '../support/open-app';
+
+const DEMO_STATE = createDemoState('2027-01-09T09:41:00Z');
+const BACKUP_TEXT = createBackupFile(DEMO_STATE, new Date('2027-01-09T08:15:00Z')).text;
+
+async function pressButton(page: Page, name: string) {
+  await page.getByRole('button', { name, exact: true }).click();
+}
+
+async function chooseFile(page: Page, content: string | Buffer) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: /^Choose/ }).click();
+  await (
+    await fileChooser
+  ).setFiles({
+    name: 'units-backup-2027-01-09.json',
+    mimeType: 'application/json',
+    buffer: Buffer.from(content),
+  });
+}
+
+test('settings, trackers and about', async ({ page }) => {
+  const tracker = buildTracker({ id: 'dog', name: 'Biscuit, our very large puppy' });
+  const state = { ...DEMO_STATE, trackers: [...DEMO_STATE.trackers, tracker] };
+  await openApp(page, { route: '/settings', storageEntries: createStorageEntries(state) });
+  await captureState(page, 'settings');
+  await page.getByRole('radio', { name: '2 decimal places' }).click();
+  await page.getByRole('switch', { name: 'Haptics' }).click();
+  await captureState(page, 'settings-changed');
+
+  await pressButton(page, 'All trackers');
+  await captureState(page, 'settings-trackers');
+  await pressButton(page, 'Edit');
+  await captureState(page, 'settings-trackers-edit');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'About and privacy');
+  await captureState(page, 'settings-about');
+  await page.getByText('exact legal definitions').scrollIntoViewIfNeeded();
+  await captureState(page, 'settings-privacy');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Export a backup');
+  await captureState(page, 'settings-exported');
+});
+
+test('no trackers, and restoring a fresh install', async ({ page }) => {
+  await openApp(page, { route: '/settings' });
+  await pressButton(page, 'All trackers');
+  await captureState(page, 'settings-trackers-empty');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Import a backup');
+  await captureState(page, 'backup-import');
+  await chooseFile(page, BACKUP_TEXT);
+  await captureState(page, 'backup-restore');
+});
+
+test('adding a backup', async ({ page }) => {
+  const storageEntries = createStorageEntries(buildState({ cards: [buildConverterCard()] }));
+  await openApp(page, { route: '/settings', storageEntries });
+  await pressButton(page, 'Import a backup');
+  await chooseFile(page, BACKUP_TEXT);
+  await captureState(page, 'backup-preview');
+  await pressButton(page, 'Add to this phone');
+  await page.getByText('About and privacy').scrollIntoViewIfNeeded();
+  await captureState(page, 'backup-imported');
+
+  await page.getByRole('button', { name: 'Import a backup' }).dispatchEvent('click');
+  await chooseFile(page, BACKUP_TEXT);
+  await captureState(page, 'backup-nothing-new');
+
+  const dashboards = Array.from({ length: 20 }, (_, index) => buildDashboard({ id: `d${index}` }));
+  await chooseFile(page, createBackupFile(buildState({ dashboards }), new Date()).text);
+  await captureState(page, 'backup-over-limit');
+});
+
+test('backup file errors', async ({ page }) => {
+  await openApp(page, { route: '/backup-import' });
+  const contentsByErrorName = {
+    'not-json': BACKUP_TEXT.slice(0, 500),
+    'not-backup': '{}',
+    'not-utf-8': Buffer.from([0xff, 0xfe, 0x7b, 0x00]),
+    'invalid-date': BACKUP_TEXT.replace('"takenAt":"2026-02-28', '"takenAt":"2026-02-30'),
+    'newer-version': BACKUP_TEXT.replace('"schemaVersion":1', '"schemaVersion":99'),
+  };
+  for (const [errorName, content] of Object.entries(contentsByErrorName)) {
+    await chooseFile(page, content);
+    await captureState(page, `backup-error-${errorName}`);
+  }
+});
+
+test('settings at 200% text', async ({ page }) => {
+  const storageEntries = createStorageEntries(buildState({ trackers: [buildTracker()] }));
+  await openApp(page, { route: '/settings?fontScale=2', storageEntries });
+  await captureState(page, 'settings-large-text');
+  await pressButton(page, 'Import a backup');
+  await chooseFile(page, BACKUP_TEXT);
+  await page.getByText('Readings', { exact: true }).scrollIntoViewIfNeeded();
+  await captureState(page, 'backup-large-text');
+});

@@ -1,0 +1,1 @@
+export { TrackerListScreen as default } from '@/features/settings/tracker-list-screen';

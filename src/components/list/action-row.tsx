@@ -1,0 +1,37 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+
+import { Icon } from '../icon';
+import { ListRow } from './list-row';
+
+type ActionRowProps = {
+  icon: LucideIcon;
+  title: string;
+  subtitle?: string;
+  /** A "link" opens another screen. */
+  variant?: 'action' | 'link' | 'danger';
+  onPress: () => void;
+};
+
+export function ActionRow({
+  icon,
+  title,
+  subtitle,
+  variant = 'action',
+  onPress,
+}: ActionRowProps): ReactElement {
+  const isDanger = variant === 'danger';
+  return (
+    <ListRow
+      aria-label={title}
+      accessibilityHint={subtitle}
+      title={title}
+      titleColor={isDanger ? 'danger' : 'text'}
+      subtitle={subtitle}
+      leading={<Icon icon={icon} color={isDanger ? 'danger' : 'accent'} />}
+      trailing={variant === 'link' && <Icon icon={ChevronRight} size={18} color="textMuted" />}
+      onPress={onPress}
+    />
+  );
+}

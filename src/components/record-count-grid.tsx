@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RECORD_KINDS, type RecordCounts, type RecordKind } from '@/domain/backup/record-counts';
+import { formatCount } from '@/domain/numbers/format-count';
+import type { Separators } from '@/domain/numbers/format-options';
+import { localizeNumberText } from '@/domain/numbers/localize-number-text';
+import { CARD_PADDING } from '@/theme/metrics';
+
+import { Text } from './text';
+
+const LABELS: Record<RecordKind, string> = {
+  dashboard: 'Dashboards',
+  card: 'Cards',
+  tracker: 'Trackers',
+  reading: 'Readings',
+};
+
+type RecordCountGridProps = { counts: RecordCounts; separators: Separators };
+
+/** A row of a `ListSection` that shows how much data there is. */
+export function RecordCountGrid({ counts, separators }: RecordCountGridProps): ReactElement {
+  return (
+    <View style={styles.grid}>
+      {RECORD_KINDS.map((kind) => (
+        <View key={kind} accessible aria-label={formatCount(counts[kind], kind, separators)}>
+          <Text variant="caption" color="textMuted">
+            {LABELS[kind]}
+          </Text>
+          <Text variant="title">{localizeNumberText(String(counts[kind]), separators)}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: 8,
+    paddingHorizontal: CARD_PADDING,
+    paddingVertical: 12,
+  },
+});

@@ -1,0 +1,76 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/button';
+import { Icon } from '@/components/icon';
+import { Text } from '@/components/text';
+import { showToast } from '@/components/toast/show-toast';
+import { flushPendingWrites } from '@/store/flush-pending-writes';
+import { useAppDispatch } from '@/store/store-hooks';
+import { getTintColor } from '@/theme/get-tint-color';
+import { SCREEN_MARGIN } from '@/theme/metrics';
+import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/theme/text-styles';
+import { useTheme } from '@/theme/use-theme';
+
+const TITLE = 'Changes not saved';
+const ADVICE = 'Free up space on this phone.';
+const SPOKEN_MESSAGE = `${TITLE}. ${ADVICE}`;
+
+type SaveFailureBannerProps = {
+  topInset: number;
+  /** Every route in the stack has a banner. Only the focused one announces itself. */
+  isFocused: boolean;
+};
+
+export function SaveFailureBanner({ topInset, isFocused }: SaveFailureBannerProps): ReactElement {
+  const theme = useTheme();
+  const dispatch = useAppDispatch();
+
+  useEffect(() => {
+    if (isFocused) {
+      AccessibilityInfo.announceForAccessibility(SPOKEN_MESSAGE);
+    }
+  }, [isFocused]);
+
+  async function retrySave(): Promise<void> {
+    const isSaved = await dispatch(flushPendingWrites());
+    showToast({ message: isSaved ? 'Changes saved' : 'Still can’t save', isError: !isSaved });
+  }
+
+  return (
+    <View
+      style={[
+        styles.banner,
+        {
+          paddingTop: topInset,
+          backgroundColor: getTintColor(theme, 'danger'),
+          borderColor: theme.colors.border,
+        },
+      ]}
+    >
+      <Icon icon={TriangleAlert} color="danger" />
+      <View accessible role="alert" aria-label={SPOKEN_MESSAGE} style={styles.texts}>
+        <Text variant="control" color="danger" maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE}>
+          {TITLE}
+        </Text>
+        <Text variant="caption" maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE}>
+          {ADVICE}
+        </Text>
+      </View>
+      <Button variant="danger" label="Retry" onPress={retrySave} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingLeft: SCREEN_MARGIN,
+    paddingRight: SCREEN_MARGIN / 2,
+    borderBottomWidth: 1,
+  },
+  texts: { flex: 1, paddingVertical: 5 },
+});

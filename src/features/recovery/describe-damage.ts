@@ -1,0 +1,31 @@
+import { joinPhrases, RECORD_KINDS } from '@/domain/backup/record-counts';
+import { formatCount } from '@/domain/numbers/format-count';
+import type { Separators } from '@/domain/numbers/format-options';
+import type { ValidationIssue } from '@/persistence/validation/validation-issue';
+
+function describeRecords(
+  kind: ValidationIssue['recordKind'],
+  issues: readonly ValidationIssue[],
+  separators: Separators,
+): string {
+  if (kind === 'settings') {
+    return 'your settings';
+  }
+  if (issues.some(({ cause }) => cause === 'missing-list')) {
+    return kind === 'reading' ? 'some readings' : `your ${kind}s`;
+  }
+  const countText = formatCount(issues.length, kind, separators);
+  if (kind === 'tracker') {
+    return `${countText} with ${issues.length === 1 ? 'its' : 'their'} readings`;
+  }
+  return countText;
+}
+
+/** Names what is lost: "1 reading", or "2 cards and 1 tracker with its readings". */
+export function describeDamage(issues: readonly ValidationIssue[], separators: Separators): string {
+  const phrases = (['settings', ...RECORD_KINDS] as const).flatMap((kind) => {
+    const kindIssues = issues.filter(({ recordKind }) => recordKind === kind);
+    return kindIssues.length === 0 ? [] : describeRecords(kind, kindIssues, separators);
+  });
+  return joinPhrases(phrases);
+}

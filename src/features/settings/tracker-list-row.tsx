@@ -1,0 +1,73 @@
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+
+import { IconButton } from '@/components/icon-button';
+import { TrackerIllustration } from '@/components/illustrations/tracker-illustration';
+import { ListRow } from '@/components/list/list-row';
+import { showToast } from '@/components/toast/show-toast';
+import { TrackerRow } from '@/components/tracker-row';
+import { formatReadingCount } from '@/domain/trackers/format-tracker-value';
+import type { Tracker } from '@/domain/trackers/tracker';
+import { useExclusiveTask } from '@/hooks/use-exclusive-task';
+import { useNumberFormat } from '@/hooks/use-number-format';
+import { useScreenNavigation } from '@/hooks/use-screen-navigation';
+import { useServices } from '@/services/use-services';
+import { flushPendingWrites } from '@/store/flush-pending-writes';
+import { selectTrackerReadings } from '@/store/readings-slice';
+import { useAppDispatch, useAppSelector } from '@/store/store-hooks';
+import { deleteTracker } from '@/store/trackers-slice';
+
+type TrackerListRowProps = { tracker: Tracker; isEditing: boolean };
+
+export function TrackerListRow({ tracker, isEditing }: TrackerListRowProps): ReactElement {
+  const { dialogs } = useServices();
+  const dispatch = useAppDispatch();
+  const formatOptions = useNumberFormat();
+  const { openScreen } = useScreenNavigation();
+  const { runTask } = useExclusiveTask();
+  const readings = useAppSelector((state) => selectTrackerReadings(state, tracker.id));
+  const countText = formatReadingCount(readings.length, formatOptions);
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await dialogs.requestConfirmation({
+      title: `Delete “${tracker.name}”?`,
+      message: `Its ${countText} and its cards will be deleted too. This can’t be undone.`,
+      confirmLabel: 'Delete',
+      cancelLabel: 'Cancel',
+    });
+    if (!isConfirmed) {
+      return;
+    }
+    dispatch(deleteTracker({ trackerId: tracker.id }));
+    if (await dispatch(flushPendingWrites())) {
+      showToast({ message: 'Tracker deleted' });
+    }
+  }
+
+  if (!isEditing) {
+    return (
+      <TrackerRow
+        tracker={tracker}
+        readings={readings}
+        formatOptions={formatOptions}
+        onPress={() => openScreen(`/tracker/${tracker.id}`)}
+      />
+    );
+  }
+  return (
+    <ListRow
+      title={tracker.name}
+      subtitle={countText}
+      leading={<TrackerIllustration trackerType={tracker.type} color={tracker.color} size={40} />}
+      trailing={
+        <IconButton
+          icon={Trash}
+          label={`Delete ${tracker.name}`}
+          variant="plain"
+          color="danger"
+          onPress={() => runTask(confirmDeletion)}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,15 @@
+import { createBackupFile } from '@/persistence/create-backup-file';
+import { selectPersistedState } from '@/store/select-persisted-state';
+import { useAppStore } from '@/store/store-hooks';
+
+import { useFileExport, type FileExport, type Notice } from './use-file-export';
+
+/** Exports the store's data, so the backup also holds changes that have failed to save. */
+export function useBackupExport(showNotice: (notice: Notice) => void): FileExport {
+  const store = useAppStore();
+  return useFileExport(
+    'Backup',
+    () => createBackupFile(selectPersistedState(store.getState()), new Date()),
+    showNotice,
+  );
+}

@@ -1,0 +1,45 @@
+import { Platform } from 'react-native';
+
+import type { OutputFile } from '@/services/services';
+import { useServices } from '@/services/use-services';
+
+import { useExclusiveTask } from './use-exclusive-task';
+
+/** What to show in a toast. */
+export type Notice = { message: string; isError?: boolean };
+
+export type FileExport = {
+  onShare: () => Promise<void>;
+  /** Absent on iOS, whose share sheet has its own "Save to Files". */
+  onSave?: () => Promise<void>;
+};
+
+/** `fileLabel` starts each notice: "Backup". */
+export function useFileExport(
+  fileLabel: string,
+  createFile: () => OutputFile | Promise<OutputFile>,
+  showNotice: (notice: Notice) => void,
+): FileExport {
+  const { files } = useServices();
+  const { runTask } = useExclusiveTask();
+
+  async function shareFile(): Promise<void> {
+    await files.shareFile(await createFile());
+    // The share sheet does not report whether the user canceled.
+    showNotice({ message: `${fileLabel} exported. Check that you saved it.` });
+  }
+
+  async function saveFile(): Promise<void> {
+    if ((await files.saveFileToDirectory(await createFile())) === 'saved') {
+      showNotice({ message: `${fileLabel} saved` });
+    }
+  }
+
+  function showFailure(): void {
+    showNotice({ message: 'Couldn’t export the file. Try again.', isError: true });
+  }
+
+  const onShare = (): Promise<void> => runTask(() => shareFile().catch(showFailure));
+  const onSave = (): Promise<void> => runTask(() => saveFile().catch(showFailure));
+  return Platform.OS === 'android' ? { onShare, onSave } : { onShare };
+}

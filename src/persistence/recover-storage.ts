@@ -1,0 +1,47 @@
+import { createInitialState, type PersistedState } from '@/domain/persisted-state';
+import type { StorageService } from '@/services/services';
+
+import { hasNewerVersion, type StorageDamage } from './load-state';
+import { readEntries, type StorageSnapshot } from './read-entries';
+import { serializeValue } from './storage-entries';
+import { getArchiveKey, getSkipMarkerKey, isStateKey, MAIN_KEY } from './storage-keys';
+
+/** In one transaction, archives the value of each of `keys` and writes that of `state`. */
+async function replaceValues(
+  storage: StorageService,
+  snapshot: StorageSnapshot,
+  keys: Iterable<string>,
+  state: PersistedState,
+): Promise<void> {
+  const archivedAt = new Date().toISOString();
+  const entries: [key: string, value: string][] = [];
+  for (const key of keys) {
+    const storedValue = snapshot.values.get(key);
+    if (storedValue !== undefined) {
+      entries.push([getArchiveKey(key, archivedAt), storedValue]);
+    }
+    if (storedValue !== undefined || key === MAIN_KEY) {
+      entries.push([key, serializeValue(state, key)]);
+    } else {
+      // An unreadable tracker cannot be archived. It stays, and loads if it becomes readable.
+      entries.push([getSkipMarkerKey(key), JSON.stringify(archivedAt)]);
+    }
+  }
+  await storage.multiSet(entries);
+}
+
+/** Leaves storage with the valid records of `damage`, and an archive of each damaged value. */
+export function keepValidData(storage: StorageService, damage: StorageDamage): Promise<void> {
+  return replaceValues(storage, damage.snapshot, damage.issuesByKey.keys(), damage.validState);
+}
+
+/** Leaves storage with the state of a fresh install, and an archive of every earlier value. */
+export async function resetStorage(storage: StorageService): Promise<void> {
+  const snapshot = await readEntries(storage, isStateKey);
+  // This read can succeed where the one that led to recovery failed.
+  if (hasNewerVersion(snapshot)) {
+    throw new Error('Storage holds a schemaVersion above SCHEMA_VERSION');
+  }
+  const keys = new Set([MAIN_KEY, ...snapshot.values.keys(), ...snapshot.unreadableKeys]);
+  await replaceValues(storage, snapshot, keys, createInitialState());
+}
