@@ -7,7 +7,7 @@ const EXPORT_PORT = Number(process.env.PREVIEW_PORT ?? 8090);
 const EXPORT_URL = `http://localhost:${EXPORT_PORT}`;
 
 const exportServer = {
-  command: `npx expo export --platform web && npx expo serve --port ${EXPORT_PORT}`,
+  command: `npx expo export --platform web && node ../scripts/serve-preview-export.js ${EXPORT_PORT}`,
   cwd: 'dev',
   env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   url: EXPORT_URL,

@@ -14,3 +14,9 @@ test('launches with no console error', async ({ page }) => {
 
   expect(errorMessages).toEqual([]);
 });
+
+test('opens the dashboard from a link to an unknown route', async ({ page }) => {
+  await openApp(page, { route: '/unknown/route' });
+
+  await expect(page).toHaveURL('/');
+});
