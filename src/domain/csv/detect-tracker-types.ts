@@ -1,4 +1,4 @@
-import type { TrackerType } from '../trackers/tracker-type';
+import { TRACKER_TYPES, type TrackerType } from '../trackers/tracker-type';
 import type { CsvFileError, CsvTarget } from './csv-types';
 import {
   AMBIGUOUS_TIME_NAMES,
@@ -38,7 +38,9 @@ export function detectTrackerTypes(
   csvText: string,
 ): { status: 'ok'; trackerTypes: TrackerType[] } | CsvFileError {
   const csv = parseCsvTables(csvText);
-  return csv.status === 'ok'
-    ? { status: 'ok', trackerTypes: [...new Set(csv.tables.flatMap(listTableTypes))] }
-    : csv;
+  if (csv.status !== 'ok') {
+    return csv;
+  }
+  const tableTypes = csv.tables.flatMap(listTableTypes);
+  return { status: 'ok', trackerTypes: TRACKER_TYPES.filter((type) => tableTypes.includes(type)) };
 }

@@ -1,3 +1,4 @@
+import type { UnitId } from '../../units/units';
 import type { CsvTarget } from '../csv-types';
 import { normalizeText } from '../normalize-text';
 import { parseHeader } from '../values/parse-header';
@@ -10,6 +11,8 @@ import {
   SECONDARY_MEASUREMENT_NAMES,
 } from './header-names';
 
+type Column = { columnIndex: number; name: string; unitId: UnitId | null; isDerived: boolean };
+
 /** Marks a figure that is computed from the measurement: "Weight (trend)". */
 const DERIVED_VALUE_PATTERN =
   /trend|tend[ae]n|change|anderung|varia|delta|diff|loss|lost|gain|goal|target|ziel|lean|fat.?free|fettfrei/;
@@ -18,15 +21,28 @@ export function isDerivedHeader(headerText: string): boolean {
   return DERIVED_VALUE_PATTERN.test(normalizeText(headerText));
 }
 
-/** Best first. The empty name is that of a header that is only a unit, such as "kg". */
-function getRankedNames({ trackerType }: CsvTarget): ReadonlySet<string>[] {
+/** The ways in which a header can name the measurement, best first. */
+function listMatchers({
+  trackerType,
+  trackerName = '',
+}: CsvTarget): ((column: Column) => boolean)[] {
+  const ownName = normalizeHeaderName(trackerName);
+  const secondaryNames = SECONDARY_MEASUREMENT_NAMES[trackerType];
   return [
-    MEASUREMENT_NAMES[trackerType],
-    trackerType === 'run-time' ? AMBIGUOUS_TIME_NAMES : new Set(),
-    SECONDARY_MEASUREMENT_NAMES[trackerType] ?? new Set(),
-    GENERIC_VALUE_NAMES,
-    new Set(['']),
+    ({ name, isDerived }) =>
+      name !== '' && name === ownName && isDerived === isDerivedHeader(ownName),
+    ({ name, isDerived }) => !isDerived && MEASUREMENT_NAMES[trackerType].has(name),
+    ({ name }) => trackerType === 'run-time' && AMBIGUOUS_TIME_NAMES.has(name),
+    ({ name, isDerived }) => !isDerived && secondaryNames?.has(name) === true,
+    ({ name }) => GENERIC_VALUE_NAMES.has(name),
+    ({ name, unitId }) => name === '' && unitId !== null,
   ];
+}
+
+function describeColumn(header: string, columnIndex: number, { categoryId }: CsvTarget): Column {
+  // "Day" is no unit of time here.
+  const { name, unitId } = parseHeader(header, isDateOrTimeHeader(header) ? null : categoryId);
+  return { columnIndex, name, unitId, isDerived: isDerivedHeader(header) };
 }
 
 /**
@@ -38,24 +54,9 @@ export function findValueColumns(
   columnIndexes: readonly number[],
   target: CsvTarget,
 ): number[] {
-  const columns = columnIndexes
-    .map((columnIndex) => {
-      const text = headers[columnIndex] ?? '';
-      // "Day" and "Time of day" do not end in a unit of time.
-      const categoryId = isDateOrTimeHeader(text) ? null : target.categoryId;
-      return { columnIndex, text, ...parseHeader(text, categoryId) };
-    })
-    .filter(({ name, unitId }) => name !== '' || unitId !== null);
-  const trackerName = normalizeHeaderName(target.trackerName ?? '');
-  const [bestColumns = []] = [
-    columns.filter(
-      ({ name, text }) =>
-        name !== '' && name === trackerName && isDerivedHeader(text) === isDerivedHeader(name),
-    ),
-    ...getRankedNames(target).map((names) =>
-      columns.filter(({ name, text }) => names.has(name) && !isDerivedHeader(text)),
-    ),
-  ].filter((matches) => matches.length > 0);
+  const columns = columnIndexes.map((index) => describeColumn(headers[index] ?? '', index, target));
+  const isBestMatch = listMatchers(target).find((isMatch) => columns.some(isMatch));
+  const bestColumns = isBestMatch === undefined ? [] : columns.filter(isBestMatch);
 
   const unitIds = new Set(bestColumns.map(({ unitId }) => unitId));
   const isOneValueInSeveralUnits = !unitIds.has(null) && unitIds.size === bestColumns.length;

@@ -83,7 +83,7 @@ export const SECONDARY_MEASUREMENT_NAMES: Partial<Record<TrackerType, ReadonlySe
   'run-time': createTermSet('moving time, elapsed time, total time'),
 };
 
-const BRACKETED_TEXT_PATTERN = /[([][^()[\]]*[)\]]/g;
+const BRACKETED_TEXT_PATTERN = /[([].*[)\]]/;
 const PUNCTUATION_PATTERN = /[\s#*:.,/&'’_-]+/g;
 
 /** "weightKg" and "weight_kg" become "weight Kg" and "weight kg". */

@@ -41,7 +41,12 @@ function findValueColumn(
   target: CsvTarget,
 ): number | null {
   const { headers } = table;
-  const candidateIndexes = [...headers.keys()].filter((columnIndex) => columnIndex !== dateIndex);
+  const reservedIndexes = [
+    dateIndex,
+    findNamedColumn(table, CLOCK_TIME_NAMES),
+    findNamedColumn(table, NOTE_NAMES),
+  ];
+  const candidateIndexes = [...headers.keys()].filter((index) => !reservedIndexes.includes(index));
   const namedIndexes = findValueColumns(headers, candidateIndexes, target);
   if (namedIndexes.length > 0) {
     return getOnlyIndex(namedIndexes);

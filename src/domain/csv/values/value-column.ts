@@ -23,7 +23,7 @@ function findPreambleUnitId(
 ): UnitId | null {
   const [, unitName = ''] =
     preambleRows
-      .map(({ cells }) => cells.join(':').split(/[:=]+/))
+      .map(({ cells }) => cells.join(':').match(/[^:=]+/g) ?? [])
       .find(([label = '']) => UNIT_NAMES.has(normalizeHeaderName(label))) ?? [];
   return parseUnitName(unitName, categoryId);
 }
