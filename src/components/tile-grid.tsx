@@ -2,13 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { CategoryId } from '@/domain/units/category-id';
-import { CARD_RADIUS } from '@/theme/metrics';
 import { MAX_FONT_SCALE } from '@/theme/text-styles';
-import { useTheme } from '@/theme/use-theme';
 
-import { SURFACE_BORDER_WIDTH, useSurfaceStyle } from './surface';
+import { SelectableTile } from './selectable-tile';
 import { Text } from './text';
-import { Touchable } from './touchable';
 import { useContentWidth, useIsShortWindow } from './use-window-layout';
 
 type Tile<Id> = { id: Id; name: string; color: CategoryId };
@@ -32,8 +29,6 @@ export function TileGrid<Id extends string>({
   onSelect,
   renderIllustration,
 }: TileGridProps<Id>): ReactElement {
-  const { colors } = useTheme();
-  const surfaceStyle = useSurfaceStyle();
   const illustrationSize = useIsShortWindow() ? 46 : 56;
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const rowWidth = useContentWidth() + TILE_GAP;
@@ -45,24 +40,19 @@ export function TileGrid<Id extends string>({
   return (
     <View style={styles.grid}>
       {tiles.map((tile) => (
-        <Touchable
+        <SelectableTile
           key={tile.id}
-          aria-label={tile.name}
-          aria-selected={tile.id === selectedId}
+          label={tile.name}
+          isSelected={tile.id === selectedId}
+          selectedColor={tile.color}
           onPress={() => onSelect(tile.id)}
-          style={[
-            surfaceStyle,
-            tile === spanningTile ? styles.spanningTile : [styles.tile, { width }],
-          ]}
+          style={tile === spanningTile ? styles.spanningTile : [styles.tile, { width }]}
         >
           {renderIllustration(tile, illustrationSize)}
           <Text variant="control" style={styles.name}>
             {tile.name}
           </Text>
-          {tile.id === selectedId && (
-            <View style={[styles.selectionRing, { borderColor: colors[tile.color] }]} />
-          )}
-        </Touchable>
+        </SelectableTile>
       ))}
     </View>
   );
@@ -80,10 +70,4 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   name: { fontSize: 13, textAlign: 'center' },
-  selectionRing: {
-    position: 'absolute',
-    inset: -SURFACE_BORDER_WIDTH,
-    borderWidth: 2,
-    borderRadius: CARD_RADIUS,
-  },
 });

@@ -5,10 +5,10 @@ import type { CardSize } from '@/domain/dashboards/card';
 import type { ReadingsSummary } from '@/domain/trackers/summarize-readings';
 import type { TrackerDisplay } from '@/domain/trackers/tracker-display';
 
+import { MonthChart } from '../chart/month-chart';
 import { Sparkline } from '../chart/sparkline';
 import { FittedText } from '../quantity/fitted-text';
 import { QuantityText } from '../quantity/quantity-text';
-import { TrackerCardChart } from './tracker-card-chart';
 import { useCardDimensions } from './use-card-dimensions';
 
 type ContentProps = { display: TrackerDisplay; summary: ReadingsSummary };
@@ -22,13 +22,14 @@ const WIDE_GAP = 10;
 /** The mean width of a character of a caption. */
 const CAPTION_CHARACTER_WIDTH = 6.5;
 
-/** Omits the date where it would make the change too small to read. */
-function getCaption({ changeText, dateText }: ReadingsSummary, width: number): string {
+/** Where the change and the date do not both fit, only a stale reading keeps its date. */
+function getCaption({ changeText, dateText, isStale }: ReadingsSummary, width: number): string {
   if (changeText === null) {
     return dateText;
   }
   const fullCaption = `${changeText} · ${dateText}`;
-  return fullCaption.length * CAPTION_CHARACTER_WIDTH <= width ? fullCaption : changeText;
+  const shortCaption = isStale ? dateText : changeText;
+  return fullCaption.length * CAPTION_CHARACTER_WIDTH <= width ? fullCaption : shortCaption;
 }
 
 function LatestReading({ summary, fontSize, width }: LatestReadingProps): ReactElement {
@@ -55,8 +56,8 @@ function RecentSparkline({ display, width, height }: RecentSparklineProps): Reac
 function SmallLayout({ display, summary, width }: LayoutProps): ReactElement {
   return (
     <View style={styles.small}>
-      <RecentSparkline display={display} width={width} height={28} />
-      <LatestReading summary={summary} fontSize={32} width={width} />
+      <RecentSparkline display={display} width={width} height={26} />
+      <LatestReading summary={summary} fontSize={30} width={width} />
     </View>
   );
 }
@@ -75,7 +76,7 @@ function LargeLayout({ display, summary, width }: LayoutProps): ReactElement {
   return (
     <View style={styles.large}>
       <LatestReading summary={summary} fontSize={42} width={width} />
-      <TrackerCardChart display={display} width={width} height={172} />
+      <MonthChart display={display} width={width} height={164} />
     </View>
   );
 }

@@ -43,7 +43,7 @@ export function AxisLabels({ layout }: { layout: ChartLayout }): ReactElement {
             <View
               style={[styles.tick, { top: plotBottom, left: x, backgroundColor: colors.textMuted }]}
             />
-            {left >= -LABEL_WIDTH_MARGIN && (
+            {label !== '' && (
               <Text {...LABEL_PROPS} style={[styles.label, { bottom: 0, left, width }]}>
                 {label}
               </Text>

@@ -5,7 +5,7 @@ import type { TrackerDisplay } from '@/domain/trackers/tracker-display';
 import { getDisplayUnit } from '@/domain/trackers/tracker-unit';
 import { TEXT_STYLES } from '@/theme/text-styles';
 
-import { DOT_CLEARANCE, type PlotFrame } from './plot-frame';
+import { convertDayToX, DOT_CLEARANCE, type PlotFrame } from './plot-frame';
 
 export type ChartLayout = {
   plot: ChartPlot;
@@ -17,12 +17,29 @@ export type ChartLayout = {
 
 export const VALUE_LABEL_GAP = 9;
 const TIME_AXIS_HEIGHT = 22;
+const MIN_TIME_LABEL_GAP = 10;
+/** How far a label may reach into the padding to the left of the chart. */
+const MAX_LABEL_OVERHANG = 8;
 /** The advance width of IBM Plex Mono, in em. */
 const CHARACTER_WIDTH = 0.6;
 const MAX_VALUE_LABEL_WIDTH_RATIO = 0.4;
 
 export function getLabelWidth(label: string): number {
   return Math.ceil(label.length * CHARACTER_WIDTH * TEXT_STYLES.scale.fontSize);
+}
+
+/** Empties each label that would touch the one before it or leave the chart. Its tick stays. */
+function removeCrowdedLabels(ticks: TimeTick[], frame: PlotFrame): TimeTick[] {
+  let minLabelLeft = -MAX_LABEL_OVERHANG;
+  return ticks.map((tick) => {
+    const labelWidth = getLabelWidth(tick.label);
+    const labelLeft = convertDayToX(tick.day, frame) - labelWidth / 2;
+    if (labelLeft < minLabelLeft) {
+      return { ...tick, label: '' };
+    }
+    minLabelLeft = labelLeft + labelWidth + MIN_TIME_LABEL_GAP;
+    return tick;
+  });
 }
 
 export function createChartLayout(
@@ -43,11 +60,12 @@ export function createChartLayout(
     bottom: TIME_AXIS_HEIGHT,
     left: DOT_CLEARANCE / 2,
   };
+  const frame = { width, height, padding, days: plot.days, values: plot.valueAxis };
   return {
     plot,
-    frame: { width, height, padding, days: plot.days, values: plot.valueAxis },
+    frame,
     valueTicks,
     valueLabelFontSize: (TEXT_STYLES.scale.fontSize * labelWidth) / longestLabelWidth,
-    timeTicks: createTimeTicks(plot.days, dateOptions),
+    timeTicks: removeCrowdedLabels(createTimeTicks(plot.days, dateOptions), frame),
   };
 }

@@ -44,5 +44,7 @@ export const Sparkline = memo(function Sparkline({
   const days = { minimum: minimum < maximum ? minimum : maximum - 1, maximum };
   const values = padInterval(getEnclosingInterval(points.map((point) => point.value)));
   const frame = { width, height, padding: PADDING, days, values };
-  return <ChartCanvas points={points} frame={frame} color={color} />;
+  // A grid line shows that a lone dot belongs to a chart.
+  const gridValues = points.length === 1 ? points.map((point) => point.value) : [];
+  return <ChartCanvas points={points} frame={frame} color={color} gridValues={gridValues} />;
 });

@@ -21,6 +21,8 @@ export type ValueInput = {
   keypadState: KeypadState;
   /** In the display unit. */
   value: number;
+  /** Null while the value is not valid. */
+  valueBase: number | null;
   isEdited: boolean;
   errorMessage: string | null;
   shakeStyle: ReturnType<typeof useShake>['shakeStyle'];
@@ -79,6 +81,7 @@ export function useValueInput(
     unit,
     keypadState,
     value,
+    valueBase,
     isEdited: isValueEdited(fieldTexts, trackerUnit, initialValueBase),
     // An empty field or a 0 can be the start of a valid number, so its error waits for Save.
     errorMessage: value !== 0 || isSubmitRefused ? errorMessage : null,

@@ -41,5 +41,6 @@ export function ValueFormLayout({ children, keypad, onSave }: ValueFormLayoutPro
 
 const styles = StyleSheet.create({
   fields: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN },
-  keypad: { paddingHorizontal: SCREEN_MARGIN },
+  // The bottom padding keeps the keys' shadow clear of the ActionBar.
+  keypad: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 2 },
 });

@@ -10,6 +10,7 @@ import { CARD_PADDING } from '@/theme/metrics';
 
 import { ErrorText } from '../error-text';
 import { FractionChoices } from '../keypad/fraction-choices';
+import { FittedText } from '../quantity/fitted-text';
 import { QuantityFields } from '../quantity/quantity-fields';
 import { Ruler } from '../ruler/ruler';
 import { Surface, SURFACE_BORDER_WIDTH } from '../surface';
@@ -22,11 +23,21 @@ type ValuePanelProps = {
   display: TrackerDisplay;
   /** Shown below the value unless it has an error. */
   caption: string;
+  /** Smaller, and with no caption. */
+  isCompact?: boolean;
+  isRulerShown?: boolean;
   onFocus?: () => void;
 };
 
 /** The value's fields and ruler. It grows to fill the height that its siblings leave. */
-export function ValuePanel({ input, display, caption, onFocus }: ValuePanelProps): ReactElement {
+export function ValuePanel({
+  input,
+  display,
+  caption,
+  isCompact = false,
+  isRulerShown = true,
+  onFocus,
+}: ValuePanelProps): ReactElement {
   const { tracker, formatOptions } = display;
   const { unit, keypadState, errorMessage } = input;
   const width = useContentWidth() - 2 * SURFACE_BORDER_WIDTH;
@@ -34,14 +45,19 @@ export function ValuePanel({ input, display, caption, onFocus }: ValuePanelProps
   const fieldTexts = normalizeFieldTexts(keypadState.fieldTexts, unit);
   return (
     <Surface style={styles.panel}>
-      <View style={[styles.value, isShortWindow && styles.shortValue]}>
+      <View style={[styles.value, isCompact && styles.compactValue]}>
+        {!isShortWindow && (
+          <Text variant="label" color={tracker.color} numberOfLines={1} style={styles.caption}>
+            {tracker.name}
+          </Text>
+        )}
         <Animated.View style={input.shakeStyle}>
           <QuantityFields
             unit={unit}
             keypadState={keypadState}
             separators={formatOptions}
             color={tracker.color}
-            fontSize={isShortWindow ? 35 : 56}
+            fontSize={isCompact ? 38 : 56}
             maxWidth={width - CARD_PADDING}
             onFocusField={(fieldIndex) => {
               input.setFocusedField(fieldIndex);
@@ -49,17 +65,15 @@ export function ValuePanel({ input, display, caption, onFocus }: ValuePanelProps
             }}
           />
         </Animated.View>
-        {errorMessage === null ? (
-          <Text variant="caption" color="textMuted" style={styles.caption}>
-            {caption}
-          </Text>
-        ) : (
-          <ErrorText message={errorMessage} style={styles.caption} />
+        {errorMessage !== null && <ErrorText message={errorMessage} style={styles.caption} />}
+        {errorMessage === null && !isCompact && (
+          <FittedText text={caption} variant="caption" maxWidth={width - CARD_PADDING} />
         )}
       </View>
-      {keypadState.isChoosingFraction ? (
+      {isRulerShown && keypadState.isChoosingFraction && (
         <FractionChoices onPressKey={input.pressKey} />
-      ) : (
+      )}
+      {isRulerShown && !keypadState.isChoosingFraction && (
         <Ruler
           label="Value ruler"
           value={input.value}
@@ -84,6 +98,6 @@ const styles = StyleSheet.create({
     gap: 8,
     paddingVertical: 10,
   },
-  shortValue: { gap: 1, paddingVertical: 3 },
+  compactValue: { gap: 1, paddingVertical: 4 },
   caption: { paddingHorizontal: 8, textAlign: 'center' },
 });

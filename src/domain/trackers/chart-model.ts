@@ -1,14 +1,15 @@
+import { extendTowardGoal, locateGoal, type ChartGoal } from './chart-goal';
 import { getChartPeriod, type ChartPeriod, type ChartView } from './chart-period';
 import { downsampleSeries } from './downsample-series';
 import { findExtremes, type Extremes } from './extremes';
-import { getEnclosingInterval, padInterval, type Interval } from './interval';
+import { getEnclosingInterval, type Interval } from './interval';
 import { DAYS_PER_WEEK } from './local-time';
 import type { Projection } from './projection';
 import type { Measurement } from './reading';
 import { computeDailySlope } from './regression';
 import { createPeriodSeries, createSeries, type SeriesPoint } from './series';
 import type { Tracker } from './tracker';
-import { convertToDisplayValue, getDisplayUnit, getMinimumDisplayValue } from './tracker-unit';
+import { getDisplayUnit, getMinimumDisplayValue } from './tracker-unit';
 import { createValueAxis, type ValueAxis } from './value-axis';
 
 type ChartRequest = {
@@ -19,8 +20,6 @@ type ChartRequest = {
   /** Drawn in the current period only. */
   projection: Projection | null;
 };
-
-export type ChartGoal = { value: number; position: 'on-scale' | 'above' | 'below' };
 
 /** Every value is in the display unit. */
 export type ChartPlot = Extremes & {
@@ -39,8 +38,6 @@ export type ChartPlot = Extremes & {
 export type ChartModel = { period: ChartPeriod; plot: ChartPlot | null };
 
 const MAX_POINT_COUNT = 500;
-/** A goal further than this many heights of the plotted values would flatten their line. */
-const MAX_GOAL_DISTANCE_RATIO = 1.25;
 
 function createViewSeries(request: ChartRequest, period: ChartPeriod): SeriesPoint[] {
   const { tracker, readings, view } = request;
@@ -50,19 +47,6 @@ function createViewSeries(request: ChartRequest, period: ChartPeriod): SeriesPoi
   // The current period has no upper bound: after a flight west, a reading can be dated tomorrow.
   const lastDay = view.periodIndex === 0 ? Infinity : period.lastDay;
   return createPeriodSeries(readings, tracker, period.firstDay, lastDay);
-}
-
-function locateGoal(tracker: Tracker, plottedValues: Interval): ChartGoal | null {
-  const value = convertToDisplayValue(tracker.goalValueBase ?? NaN, tracker);
-  if (!Number.isFinite(value)) {
-    return null;
-  }
-  const { minimum, maximum } = padInterval(plottedValues);
-  const maxDistance = (maximum - minimum) * MAX_GOAL_DISTANCE_RATIO;
-  if (value > maximum + maxDistance) {
-    return { value, position: 'above' };
-  }
-  return { value, position: value < minimum - maxDistance ? 'below' : 'on-scale' };
 }
 
 function createPlot(request: ChartRequest, period: ChartPeriod): ChartPlot | null {
@@ -83,10 +67,8 @@ function createPlot(request: ChartRequest, period: ChartPeriod): ChartPlot | nul
     days.push(projection.end.day);
     values.push(projection.end.value);
   }
-  const goal = locateGoal(tracker, getEnclosingInterval(values));
-  if (goal?.position === 'on-scale') {
-    values.push(goal.value);
-  }
+  const plottedValues = getEnclosingInterval(values);
+  const goal = locateGoal(tracker, plottedValues);
   const dailySlope = computeDailySlope(series);
   return {
     ...extremes,
@@ -97,7 +79,7 @@ function createPlot(request: ChartRequest, period: ChartPeriod): ChartPlot | nul
     goal,
     days: getEnclosingInterval(days),
     valueAxis: createValueAxis(
-      getEnclosingInterval(values),
+      goal === null ? plottedValues : extendTowardGoal(plottedValues, goal),
       getDisplayUnit(tracker),
       getMinimumDisplayValue(tracker),
     ),

@@ -5,8 +5,8 @@ import { computeDaysToGoal, formatApproximateDuration } from './goal';
 import type { Projection } from './projection';
 import type { TrackerDisplay } from './tracker-display';
 
-/** "About 78 kg by 22 Jan", with " · Goal in about 2 weeks" when the line heads for the goal. */
-export function describeProjection(projection: Projection, display: TrackerDisplay): string {
+/** "About 78 kg by 22 Jan", then "Goal in about 2 weeks" when the line heads for the goal. */
+export function describeProjection(projection: Projection, display: TrackerDisplay): string[] {
   const { tracker, formatOptions, dateOptions } = display;
   const quantity = formatEstimate(projection.end.value, tracker, formatOptions);
   const valueText = getDisplayText({ ...quantity, isApproximate: false });
@@ -14,6 +14,6 @@ export function describeProjection(projection: Projection, display: TrackerDispl
   const estimateText = `About ${valueText} by ${dateText}`;
   const dayCount = computeDaysToGoal(tracker, projection, dateOptions.today);
   return dayCount === null
-    ? estimateText
-    : `${estimateText} · Goal in ${formatApproximateDuration(dayCount)}`;
+    ? [estimateText]
+    : [estimateText, `Goal in ${formatApproximateDuration(dayCount)}`];
 }

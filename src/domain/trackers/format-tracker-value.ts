@@ -28,9 +28,7 @@ function getTrackerDecimalCount(value: number, unit: DisplayUnit): number {
 /** A reading that is exact at 3 decimals shows them: 42.195 km. */
 export function getReadingDecimalCount(value: number, unit: DisplayUnit): number {
   const roundingError = Math.abs(value - Number(value.toFixed(EXACT_DECIMAL_COUNT)));
-  // A temperature's offset leaves an error that does not shrink with the value.
-  const magnitude = Math.max(Math.abs(value), unit.notation === 'temperature' ? 1 : 0);
-  const isExact = roundingError <= magnitude * EXACT_RELATIVE_TOLERANCE;
+  const isExact = roundingError <= Math.abs(value) * EXACT_RELATIVE_TOLERANCE;
   return isExact ? EXACT_DECIMAL_COUNT : getTrackerDecimalCount(value, unit);
 }
 

@@ -17,8 +17,9 @@ export function getIntervalFraction(value: number, { minimum, maximum }: Interva
 
 /** The result is never empty, so equal values draw a flat line through its middle. */
 export function padInterval({ minimum, maximum }: Interval): Interval {
-  const magnitude = Math.abs(maximum) || 1;
-  const isFlat = maximum - minimum < magnitude * FLAT_RELATIVE_SPAN;
-  const padding = isFlat ? magnitude * FLAT_PADDING_RATIO : (maximum - minimum) * PADDING_RATIO;
+  const magnitude = Math.abs(maximum);
+  const isFlat = maximum - minimum <= magnitude * FLAT_RELATIVE_SPAN;
+  const flatPadding = magnitude === 0 ? 1 : magnitude * FLAT_PADDING_RATIO;
+  const padding = isFlat ? flatPadding : (maximum - minimum) * PADDING_RATIO;
   return { minimum: minimum - padding, maximum: maximum + padding };
 }

@@ -1,4 +1,5 @@
 // Each function takes readings that are sorted by `takenAt`, oldest first.
+import { compareTimestamps } from '../timestamp';
 import type { Reading, ReadingTime } from './reading';
 
 /** Binary search for the first reading at or after `timeMs`; `readings.length` if there is none. */
@@ -18,10 +19,7 @@ export function findFirstIndexFrom(readings: readonly ReadingTime[], timeMs: num
 }
 
 export function compareByTakenAt(first: ReadingTime, second: ReadingTime): number {
-  if (first.takenAt === second.takenAt) {
-    return 0;
-  }
-  return first.takenAt < second.takenAt ? -1 : 1;
+  return compareTimestamps(first.takenAt, second.takenAt);
 }
 
 /** `newReadings` may be in any order. The readings before the oldest of them are not sorted again. */

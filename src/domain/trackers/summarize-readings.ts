@@ -11,9 +11,13 @@ export type ReadingsSummary = {
   changeText: string | null;
   /** "Today". */
   dateText: string;
+  /** True if the reading is more than a month old. */
+  isStale: boolean;
   /** "79 kilograms, today, down 0.4 kilograms". */
   spokenText: string;
 };
+
+const MAX_RECENT_DAY_COUNT = 30;
 
 /** Describes the latest reading. Null if there is none. */
 export function summarizeReadings({
@@ -34,6 +38,7 @@ export function summarizeReadings({
     latestQuantity,
     changeText: change?.displayText ?? null,
     dateText: formatRelativeDate(latestDay, dateOptions),
+    isStale: dateOptions.today - latestDay > MAX_RECENT_DAY_COUNT,
     spokenText: change === null ? spokenReading : `${spokenReading}, ${change.spokenText}`,
   };
 }

@@ -2,8 +2,9 @@ import { canBeNegative } from '../units/category';
 import { convertFromBase, convertToBase } from '../units/convert-value';
 import type { DisplayUnit } from '../units/unit-definition';
 import { getUnit } from '../units/units';
-
 import type { TrackerUnit } from './tracker';
+
+const TEMPERATURE_ROUNDING_FACTOR = 1e9;
 
 export function getDisplayUnit(trackerUnit: TrackerUnit): DisplayUnit {
   if (trackerUnit.displayUnitId !== null) {
@@ -14,8 +15,15 @@ export function getDisplayUnit(trackerUnit: TrackerUnit): DisplayUnit {
 }
 
 /** Infinite for a speed of 0 that is displayed as a pace. */
-export function convertToDisplayValue(valueBase: number, { displayUnitId }: TrackerUnit): number {
-  return displayUnitId === null ? valueBase : convertFromBase(valueBase, displayUnitId);
+export function convertToDisplayValue(valueBase: number, trackerUnit: TrackerUnit): number {
+  if (trackerUnit.displayUnitId === null) {
+    return valueBase;
+  }
+  const value = convertFromBase(valueBase, trackerUnit.displayUnitId);
+  // A temperature's offset leaves an absolute error: 0 °F can return from kelvin as 6e-14.
+  return trackerUnit.categoryId === 'temperature'
+    ? Math.round(value * TEMPERATURE_ROUNDING_FACTOR) / TEMPERATURE_ROUNDING_FACTOR
+    : value;
 }
 
 export function convertToBaseValue(value: number, { displayUnitId }: TrackerUnit): number {

@@ -1,11 +1,10 @@
 import { removeFloatingPointNoise } from '../numbers/decimal-text';
 import { getUnitFields, type DisplayUnit } from '../units/unit-definition';
-
 import { padInterval, type Interval } from './interval';
 
 export type ValueAxis = Interval & { tickValues: number[] };
 
-const MAX_STEP_COUNT = 5;
+const MAX_STEP_COUNT = 6;
 const MIN_TICK_COUNT = 2;
 
 const DECIMAL_MULTIPLES = [1, 2, 5];

@@ -12,6 +12,7 @@ import type { ReadingTime } from '@/domain/trackers/reading';
 import type { TrackerDisplay } from '@/domain/trackers/tracker-display';
 import { getTintColor } from '@/theme/get-tint-color';
 import { CARD_PADDING, MIN_TOUCH_SIZE } from '@/theme/metrics';
+import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/theme/text-styles';
 import type { ColorName } from '@/theme/themes';
 import { useTheme } from '@/theme/use-theme';
 
@@ -51,7 +52,7 @@ export function DateTimeRow({
   return (
     <View style={[styles.container, !isShortWindow && styles.tallContainer]}>
       <View style={styles.row}>
-        <Text aria-hidden style={styles.label}>
+        <Text aria-hidden maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE} style={styles.label}>
           Date
         </Text>
         {buttons.map(({ part, label, text }) => {
@@ -66,7 +67,9 @@ export function DateTimeRow({
               style={styles.target}
             >
               <View style={[styles.chip, { backgroundColor }]}>
-                <Text color={color}>{text}</Text>
+                <Text color={color} maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE}>
+                  {text}
+                </Text>
               </View>
             </Touchable>
           );

@@ -1,13 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { DashboardRedirect } from '@/components/screen/dashboard-redirect';
+import { LimitSheet } from '@/components/sheet/limit-sheet';
+import { formatReadingCount } from '@/domain/trackers/format-tracker-value';
+import { MAX_READING_COUNT } from '@/domain/trackers/reading';
+import { useInitialSelection } from '@/hooks/use-initial-selection';
+import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { useTrackerDisplay } from '@/hooks/use-tracker-display';
-import { selectCanAddReading } from '@/store/readings-slice';
-import { useAppSelector } from '@/store/store-hooks';
+import { selectCanAddReading, selectTrackerReadings } from '@/store/readings-slice';
 
 import { ReadingEditor } from './reading-editor';
-import { ReadingLimitSheet } from './reading-limit-sheet';
 
 export function ReadingEditorScreen(): ReactElement {
   const { trackerId, readingId } = useLocalSearchParams<{
@@ -15,16 +18,24 @@ export function ReadingEditorScreen(): ReactElement {
     readingId?: string;
   }>();
   const display = useTrackerDisplay(trackerId);
-  // Both are kept as they were on opening, so that saving or deleting leaves the closing sheet as it is.
-  const [readings] = useState(display?.readings ?? []);
-  const [canAddReading] = useState(useAppSelector(selectCanAddReading));
+  const readings = useInitialSelection((state) => selectTrackerReadings(state, trackerId));
+  const canAddReading = useInitialSelection(selectCanAddReading);
+  const { closeScreen } = useScreenNavigation();
 
   const reading = readingId === undefined ? null : readings.find(({ id }) => id === readingId);
   if (display === null || reading === undefined) {
     return <DashboardRedirect />;
   }
   if (reading === null && !canAddReading) {
-    return <ReadingLimitSheet display={display} />;
+    const limitText = formatReadingCount(MAX_READING_COUNT, display.formatOptions);
+    return (
+      <LimitSheet
+        title="New reading"
+        heading="No room for more"
+        message={`You can keep up to ${limitText} in all. To add another, delete some readings, or export a tracker and delete it.`}
+        onClose={closeScreen}
+      />
+    );
   }
   return <ReadingEditor display={{ ...display, readings }} reading={reading} />;
 }

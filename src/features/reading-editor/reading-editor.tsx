@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
-import { Keyboard, Platform } from 'react-native';
+import { Keyboard, Platform, useWindowDimensions } from 'react-native';
 
 import { IconButton } from '@/components/icon-button';
 import { ListSection } from '@/components/list/list-section';
@@ -24,6 +24,9 @@ import { useReadingForm } from './use-reading-form';
 /** `reading` is null for a new reading. */
 type ReadingEditorProps = { display: TrackerDisplay; reading: Reading | null };
 
+/** Below this height, the value, date and note fit above the keypad only in a compact form. */
+const COMPACT_WINDOW_HEIGHT = 660;
+
 function getCaption({ display, reading }: ReadingEditorProps): string {
   if (reading === null) {
     return describeLastReading(display);
@@ -36,6 +39,7 @@ export function ReadingEditor({ display, reading }: ReadingEditorProps): ReactEl
   const form = useReadingForm(display, reading);
   const { closeScreen } = useScreenNavigation();
   const [openPart, setOpenPart] = useState<ReadingTimePart | null>(null);
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   // Android's picker is a dialog. On iOS it takes the keypad's place.
   const isKeypadShown = openPart === null || Platform.OS === 'android';
 
@@ -85,6 +89,8 @@ export function ReadingEditor({ display, reading }: ReadingEditorProps): ReactEl
           input={form.input}
           display={display}
           caption={getCaption({ display, reading })}
+          isCompact={isCompact}
+          isRulerShown={isKeypadShown || !isCompact}
           onFocus={() => changeOpenPart(null)}
         />
         <ListSection>

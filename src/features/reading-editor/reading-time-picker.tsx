@@ -29,7 +29,7 @@ export function ReadingTimePicker({
   const { DateTimePicker } = useServices();
   const { colors, colorScheme } = useTheme();
   const value = getPickerDate(readingTime);
-  // After a flight west, a past reading can show a later clock time than the device does.
+  // After a flight west, a past reading can be dated tomorrow.
   const [maximumDate] = useState(() => endOfDay(max([new Date(), value])));
   const picker = (
     <DateTimePicker

@@ -17,8 +17,8 @@ export function EmptyTracker({ tracker }: { tracker: Tracker }): ReactElement {
     <ScreenScrollView>
       <EmptyState
         illustration={<EmptyTrackerIllustration width={illustrationWidth} color={tracker.color} />}
-        title="No readings yet — add your first"
-        message="Or bring your history from another app or a spreadsheet."
+        title={'No readings yet —\nadd your first'}
+        message="Start with today’s, or bring your history from another app or a spreadsheet."
       >
         <Button label="Add reading" icon={Plus} onPress={openNewReading} />
         <Button label="Import CSV" variant="text" onPress={openCsvImport} />

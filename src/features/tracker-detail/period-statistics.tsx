@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { QuantityText } from '@/components/quantity/quantity-text';
 import { Text } from '@/components/text';
@@ -8,12 +8,14 @@ import type { ChartPlot } from '@/domain/trackers/chart-model';
 import { formatDisplayValue } from '@/domain/trackers/format-tracker-value';
 import type { TrackerDisplay } from '@/domain/trackers/tracker-display';
 import { getSpokenText, UNDEFINED_QUANTITY } from '@/domain/units/formatted-quantity';
-import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/theme/text-styles';
 import { useTheme } from '@/theme/use-theme';
 
 type PeriodStatisticsProps = { plot: ChartPlot | null; display: TrackerDisplay; width: number };
 
 const MIN_COLUMN_GAP = 4;
+/** Above this text size, each statistic has a row of its own. */
+const MAX_COLUMN_FONT_SCALE = 1.3;
+const STACKED_VALUE_WIDTH_RATIO = 0.56;
 
 export const PeriodStatistics = memo(function PeriodStatistics({
   plot,
@@ -26,24 +28,28 @@ export const PeriodStatistics = memo(function PeriodStatistics({
     { label: 'Highest', value: plot?.highest.value, formatValue: formatDisplayValue },
     { label: 'Per week', value: plot?.weeklyRate, formatValue: formatSignedChange },
   ];
-  const columnWidth = width / statistics.length - MIN_COLUMN_GAP;
+  const isStacked = useWindowDimensions().fontScale > MAX_COLUMN_FONT_SCALE;
+  const valueWidth = isStacked
+    ? width * STACKED_VALUE_WIDTH_RATIO
+    : width / statistics.length - MIN_COLUMN_GAP;
   return (
-    <View style={[styles.row, { borderColor: colors.border }]}>
+    <View style={[styles.container, !isStacked && styles.row, { borderColor: colors.border }]}>
       {statistics.map(({ label, value, formatValue }) => {
         const quantity =
           typeof value === 'number'
             ? formatValue(value, tracker, formatOptions)
             : UNDEFINED_QUANTITY;
         return (
-          <View key={label} accessible aria-label={`${label}: ${getSpokenText(quantity)}`}>
-            <Text
-              variant="caption"
-              color="textMuted"
-              maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE}
-            >
+          <View
+            key={label}
+            style={isStacked && styles.row}
+            accessible
+            aria-label={`${label}: ${getSpokenText(quantity)}`}
+          >
+            <Text variant="caption" color="textMuted">
               {label}
             </Text>
-            <QuantityText quantity={quantity} fontSize={21} maxWidth={columnWidth} />
+            <QuantityText quantity={quantity} fontSize={21} maxWidth={valueWidth} />
           </View>
         );
       })}
@@ -52,12 +58,6 @@ export const PeriodStatistics = memo(function PeriodStatistics({
 });
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    marginTop: 10,
-    paddingTop: 9,
-    paddingHorizontal: 2,
-    borderTopWidth: 1,
-  },
+  row: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between' },
+  container: { marginTop: 10, paddingTop: 9, paddingHorizontal: 2, borderTopWidth: 1 },
 });

@@ -77,7 +77,15 @@ export function ProjectionRow({ display, projection }: ProjectionRowProps): Reac
       {hints.length > 0 && (
         <View style={[styles.details, !isOn && styles.disabledDetails]}>
           {!isSingleRow && horizonControl}
-          {isOn && <Text variant="control">{describeProjection(projection, display)}</Text>}
+          {isOn && (
+            <View style={styles.estimates}>
+              {describeProjection(projection, display).map((text) => (
+                <Text key={text} variant="control">
+                  {text}
+                </Text>
+              ))}
+            </View>
+          )}
           {hints.map((hint) => (
             <Text key={hint} variant="caption" color="textMuted">
               {hint}
@@ -90,9 +98,16 @@ export function ProjectionRow({ display, projection }: ProjectionRowProps): Reac
 }
 
 const styles = StyleSheet.create({
-  container: { paddingTop: 3 },
+  container: { paddingTop: 5 },
   details: { paddingHorizontal: CARD_PADDING, paddingBottom: 11 },
+  estimates: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 14,
+    paddingTop: 4,
+  },
   disabledDetails: { marginTop: -11 },
   inlineHorizons: { width: 140 },
-  stackedHorizons: { marginBottom: 8 },
+  stackedHorizons: { marginBottom: 6 },
 });

@@ -1,15 +1,17 @@
-import Download from 'lucide-react-native/icons/download';
 import FileInput from 'lucide-react-native/icons/file-input';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Share from 'lucide-react-native/icons/share';
 import Target from 'lucide-react-native/icons/target';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
+import { ActionRow } from '@/components/list/action-row';
+import { ExportRows } from '@/components/list/export-rows';
+import { ListSection } from '@/components/list/list-section';
 import { ScreenScrollView } from '@/components/screen/screen-scroll-view';
 import { BottomSheet } from '@/components/sheet/bottom-sheet';
-import { MenuList, type MenuItem } from '@/components/sheet/menu-list';
+import type { CloseSheet } from '@/components/sheet/use-sheet-animation';
 import { showToast, type ToastContent } from '@/components/toast/show-toast';
+import { formatReadingCount } from '@/domain/trackers/format-tracker-value';
 import type { TrackerDisplay } from '@/domain/trackers/tracker-display';
 import { useCsvExport } from '@/hooks/use-csv-export';
 
@@ -18,11 +20,17 @@ import { useTrackerNavigation } from './use-tracker-navigation';
 
 type TrackerMenuProps = { display: TrackerDisplay; onClose: () => void };
 
-async function runExport(exportCsv: () => Promise<ToastContent | null>): Promise<void> {
+/** The menu closes last: iOS presents the share sheet from it, and would dismiss both together. */
+async function runExport(
+  exportCsv: () => Promise<ToastContent | null>,
+  closeSheet: CloseSheet,
+): Promise<void> {
   const toastContent = await exportCsv();
-  if (toastContent !== null) {
-    showToast(toastContent);
-  }
+  closeSheet(() => {
+    if (toastContent !== null) {
+      showToast(toastContent);
+    }
+  });
 }
 
 export function TrackerMenu({ display, onClose }: TrackerMenuProps): ReactElement {
@@ -31,34 +39,42 @@ export function TrackerMenu({ display, onClose }: TrackerMenuProps): ReactElemen
   const { shareCsv, saveCsv, canSaveCsv } = useCsvExport(tracker.id);
   const requestDeletion = useDeleteTracker(display);
 
-  const goalLabel = tracker.goalValueBase === null ? 'Set goal' : 'Edit goal';
-  const items: MenuItem[] = [
-    { label: 'Edit tracker', icon: Pencil, onSelect: openTrackerEditor },
-    { label: goalLabel, icon: Target, onSelect: openGoalEditor },
-    { label: 'Import CSV', icon: FileInput, onSelect: openCsvImport },
-  ];
-  if (readings.length > 0) {
-    items.push({ label: 'Export CSV', icon: Share, onSelect: () => runExport(shareCsv) });
-  }
-  if (readings.length > 0 && canSaveCsv) {
-    items.push({
-      label: 'Save CSV to a folder',
-      icon: Download,
-      onSelect: () => runExport(saveCsv),
-    });
-  }
-  items.push({
-    label: 'Delete tracker',
-    icon: Trash,
-    onSelect: requestDeletion,
-    isDestructive: true,
-  });
-
   return (
     <BottomSheet title={tracker.name} onClose={onClose}>
       {(closeSheet) => (
         <ScreenScrollView>
-          <MenuList items={items} closeSheet={closeSheet} />
+          <ListSection>
+            <ActionRow
+              icon={Pencil}
+              title="Edit tracker"
+              onPress={() => closeSheet(openTrackerEditor)}
+            />
+            <ActionRow
+              icon={Target}
+              title={tracker.goalValueBase === null ? 'Set goal' : 'Edit goal'}
+              onPress={() => closeSheet(openGoalEditor)}
+            />
+            <ActionRow
+              icon={FileInput}
+              title="Import CSV"
+              subtitle="From another app or a spreadsheet"
+              onPress={() => closeSheet(openCsvImport)}
+            />
+            {readings.length > 0 && (
+              <ExportRows
+                fileLabel="CSV"
+                subtitle={formatReadingCount(readings.length, display.formatOptions)}
+                onShare={() => runExport(shareCsv, closeSheet)}
+                onSave={canSaveCsv ? () => runExport(saveCsv, closeSheet) : undefined}
+              />
+            )}
+            <ActionRow
+              icon={Trash}
+              title="Delete tracker"
+              variant="danger"
+              onPress={() => closeSheet(requestDeletion)}
+            />
+          </ListSection>
         </ScreenScrollView>
       )}
     </BottomSheet>

@@ -1,10 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 
 import { IconButton } from '@/components/icon-button';
 import { DashboardRedirect } from '@/components/screen/dashboard-redirect';
 import { SheetScreen } from '@/components/sheet/sheet-screen';
+import { useIsShortWindow } from '@/components/use-window-layout';
 import { useValueInput } from '@/components/value-input/use-value-input';
 import { ValueFormLayout } from '@/components/value-input/value-form-layout';
 import { ValueKeypad } from '@/components/value-input/value-keypad';
@@ -15,6 +16,7 @@ import { useHaptics } from '@/hooks/use-haptics';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { useTrackerDisplay } from '@/hooks/use-tracker-display';
 
+import { GoalPreview } from './goal-preview';
 import { useSaveTracker } from './use-save-tracker';
 
 function GoalEditor({ display }: { display: TrackerDisplay }): ReactElement {
@@ -26,6 +28,9 @@ function GoalEditor({ display }: { display: TrackerDisplay }): ReactElement {
   const input = useValueInput(tracker, initialValueBase, useHaptics());
   const { closeScreen } = useScreenNavigation();
   const saveTracker = useSaveTracker(input.isEdited);
+  const hasPreview = !useIsShortWindow() && readings.length > 0;
+  // Deferred, so that drawing the chart never delays a key press or a ruler step.
+  const previewValueBase = useDeferredValue(input.valueBase);
 
   function saveGoal(): void {
     const goalValueBase = input.submitValue();
@@ -53,6 +58,7 @@ function GoalEditor({ display }: { display: TrackerDisplay }): ReactElement {
         onSave={saveGoal}
       >
         <ValuePanel input={input} display={display} caption={describeLastReading(display)} />
+        {hasPreview && <GoalPreview display={display} goalValueBase={previewValueBase} />}
       </ValueFormLayout>
     </SheetScreen>
   );

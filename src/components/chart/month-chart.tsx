@@ -4,14 +4,14 @@ import { createChartModel } from '@/domain/trackers/chart-model';
 import { CURRENT_MONTH_VIEW } from '@/domain/trackers/chart-period';
 import type { TrackerDisplay } from '@/domain/trackers/tracker-display';
 
-import { createChartLayout } from '../chart/chart-layout';
-import { EmptyPlot } from '../chart/empty-plot';
-import { TrackerChart } from '../chart/tracker-chart';
+import { createChartLayout } from './chart-layout';
+import { EmptyPlot } from './empty-plot';
+import { TrackerChart } from './tracker-chart';
 
-type TrackerCardChartProps = { display: TrackerDisplay; width: number; height: number };
+type MonthChartProps = { display: TrackerDisplay; width: number; height: number };
 
-/** The one-month chart of a large card. */
-export function TrackerCardChart({ display, width, height }: TrackerCardChartProps): ReactElement {
+/** The last 30 days, with no projection. It does not respond to touch. */
+export function MonthChart({ display, width, height }: MonthChartProps): ReactElement {
   const { tracker, readings, formatOptions, dateOptions } = display;
   const { plot } = createChartModel({
     tracker,
