@@ -38,10 +38,6 @@ function decodeValues(values: Map<string, string>): Map<string, JsonObject> | nu
   return contentsByKey;
 }
 
-export function hasNewerVersion(snapshot: StorageSnapshot): boolean {
-  return decodeValues(snapshot.values) === null;
-}
-
 function parseContents(contentsByKey: Map<string, JsonObject>): Omit<StorageDamage, 'snapshot'> {
   const issuesByKey = new Map<string, ValidationIssue[]>();
   const trackerDocuments: TrackerDocument[] = [];
@@ -65,7 +61,7 @@ function parseContents(contentsByKey: Map<string, JsonObject>): Omit<StorageDama
   return { validState: combineDocuments(main.output, trackerDocuments), issuesByKey };
 }
 
-function parseSnapshot(snapshot: StorageSnapshot): LoadResult {
+export function parseSnapshot(snapshot: StorageSnapshot): LoadResult {
   if (snapshot.values.size === 0 && snapshot.unreadableKeys.length === 0) {
     return { status: 'ok', state: createInitialState(), staleKeys: [MAIN_KEY] };
   }

@@ -1,7 +1,7 @@
 import { createInitialState, type PersistedState } from '@/domain/persisted-state';
 import type { StorageService } from '@/services/services';
 
-import { hasNewerVersion, type StorageDamage } from './load-state';
+import { parseSnapshot, type StorageDamage } from './load-state';
 import { readEntries, type StorageSnapshot } from './read-entries';
 import { serializeValue } from './storage-entries';
 import { getArchiveKey, getSkipMarkerKey, isStateKey, MAIN_KEY } from './storage-keys';
@@ -30,18 +30,25 @@ async function replaceValues(
   await storage.multiSet(entries);
 }
 
-/** Leaves storage with the valid records of `damage`, and an archive of each damaged value. */
-export function keepValidData(storage: StorageService, damage: StorageDamage): Promise<void> {
-  return replaceValues(storage, damage.snapshot, damage.issuesByKey.keys(), damage.validState);
+/** Leaves storage with every valid record, and an archive of each damaged value. */
+export async function keepValidData(storage: StorageService, damage: StorageDamage): Promise<void> {
+  // A read can fail only briefly, and its value must then not be given up.
+  const retry = await readEntries(storage, (key) => damage.snapshot.unreadableKeys.includes(key));
+  const snapshot = { ...retry, values: new Map([...damage.snapshot.values, ...retry.values]) };
+  const result = parseSnapshot(snapshot);
+  if (result.status === 'damaged') {
+    await replaceValues(storage, snapshot, result.issuesByKey.keys(), result.validState);
+  }
 }
 
-/** Leaves storage with the state of a fresh install, and an archive of every earlier value. */
+/**
+ * Leaves storage with the state of a fresh install, and an archive of every earlier value. Does
+ * nothing if storage, unreadable until now, turns out to hold data from a newer version.
+ */
 export async function resetStorage(storage: StorageService): Promise<void> {
   const snapshot = await readEntries(storage, isStateKey);
-  // This read can succeed where the one that led to recovery failed.
-  if (hasNewerVersion(snapshot)) {
-    throw new Error('Storage holds a schemaVersion above SCHEMA_VERSION');
+  if (parseSnapshot(snapshot).status !== 'newer-version') {
+    const keys = new Set([MAIN_KEY, ...snapshot.values.keys(), ...snapshot.unreadableKeys]);
+    await replaceValues(storage, snapshot, keys, createInitialState());
   }
-  const keys = new Set([MAIN_KEY, ...snapshot.values.keys(), ...snapshot.unreadableKeys]);
-  await replaceValues(storage, snapshot, keys, createInitialState());
 }

@@ -1,0 +1,45 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { advanceTime } from '@testing/advance-time';
+import { changeAppState } from '@testing/app-state';
+import { buildState } from '@testing/builders';
+import { readStoredState, renderAppWithState } from '@testing/stored-state';
+
+async function failSave() {
+  const services = await renderAppWithState(buildState(), { initialUrl: '/settings' });
+  services.storage.writeError = new Error('database or disk is full');
+  await userEvent.press(screen.getByRole('radio', { name: 'Dark' }));
+  return services;
+}
+
+function queryBanner() {
+  return screen.queryByRole('alert', { name: /^Changes not saved/ });
+}
+
+test('shows after a failed save', async () => {
+  await failSave();
+
+  expect(queryBanner()).toBeVisible();
+});
+
+test('shows inside a modal', async () => {
+  await failSave();
+
+  await userEvent.press(screen.getByRole('button', { name: 'Import a backup' }));
+
+  expect(queryBanner()).toBeVisible();
+});
+
+test.each([
+  ['pressing Retry', () => userEvent.press(screen.getByRole('button', { name: 'Retry' }))],
+  ['returning to the app', () => changeAppState('active')],
+  ['waiting', () => advanceTime(5000)],
+])('goes away once %s has saved the change', async (_, retrySave) => {
+  const services = await failSave();
+  services.storage.writeError = null;
+
+  await retrySave();
+
+  expect(queryBanner()).toBeNull();
+  expect((await readStoredState(services)).settings.appearance).toBe('dark');
+});

@@ -1,0 +1,19 @@
+import { describeDamage } from './describe-damage';
+
+const SEPARATORS = { decimalSeparator: '.', groupingSeparator: ',' };
+
+test.each([
+  ['2 readings', ['reading', 'reading'], 'invalid'],
+  ['1 card and 1 tracker with its readings', ['tracker', 'card'], 'invalid'],
+  ['2 trackers with their readings', ['tracker', 'tracker'], 'invalid'],
+  ['some readings', ['reading'], 'missing-list'],
+  [
+    'your settings, your dashboards and your cards',
+    ['settings', 'dashboard', 'card'],
+    'missing-list',
+  ],
+])('says "%s"', (expectedText, recordKinds, cause) => {
+  const issues = recordKinds.map((recordKind) => ({ recordKind, cause }));
+
+  expect(describeDamage(issues, SEPARATORS)).toBe(expectedText);
+});

@@ -1,0 +1,34 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { buildReading, buildState, buildTracker } from '@testing/builders';
+import { readStoredState, renderAppWithState } from '@testing/stored-state';
+
+const STATE = buildState({ trackers: [buildTracker()], readings: [buildReading()] });
+const OPTIONS = { initialUrl: '/settings/trackers' };
+
+test('says when there are no trackers', async () => {
+  await renderAppWithState(buildState(), OPTIONS);
+
+  expect(screen.getByRole('heading', { name: 'No trackers yet' })).toBeVisible();
+});
+
+test('opens a tracker that has no card', async () => {
+  await renderAppWithState(STATE, OPTIONS);
+
+  await userEvent.press(screen.getByRole('button', { name: /^Weight/ }));
+
+  expect(screen.getByRole('button', { name: 'Add reading' })).toBeVisible();
+});
+
+test.each([
+  ['deletes', true, buildState()],
+  ['keeps', false, STATE],
+])('%s a tracker when isConfirmed is %s', async (_, isConfirmed, expectedState) => {
+  const services = await renderAppWithState(STATE, OPTIONS);
+  services.dialogs.isConfirmed = isConfirmed;
+
+  await userEvent.press(screen.getByRole('button', { name: 'Edit' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Delete Weight' }));
+
+  expect(await readStoredState(services)).toEqual(expectedState);
+});
