@@ -42,7 +42,7 @@ test('rendering error', async ({ page }) => {
 test('failed save', async ({ page }) => {
   await openApp(page, { route: '/settings?storageFull', storageEntries: DEMO_ENTRIES });
   await page.getByRole('switch', { name: 'Haptics' }).click();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
   await captureState(page, 'save-failed');
   await page.getByRole('button', { name: /^Oven/ }).click();
   await captureState(page, 'save-failed-modal');

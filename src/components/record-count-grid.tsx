@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RECORD_KINDS, type RecordCounts, type RecordKind } from '@/domain/backup/record-counts';
 import { formatCount } from '@/domain/numbers/format-count';
@@ -20,10 +20,16 @@ type RecordCountGridProps = { counts: RecordCounts; separators: Separators };
 
 /** A row of a `ListSection` that shows how much data there is. */
 export function RecordCountGrid({ counts, separators }: RecordCountGridProps): ReactElement {
+  const hasLargeText = useWindowDimensions().fontScale > 1;
   return (
     <View style={styles.grid}>
       {RECORD_KINDS.map((kind) => (
-        <View key={kind} accessible aria-label={formatCount(counts[kind], kind, separators)}>
+        <View
+          key={kind}
+          style={hasLargeText && styles.halfWidth}
+          accessible
+          aria-label={formatCount(counts[kind], kind, separators)}
+        >
           <Text variant="caption" color="textMuted">
             {LABELS[kind]}
           </Text>
@@ -43,4 +49,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: CARD_PADDING,
     paddingVertical: 12,
   },
+  halfWidth: { minWidth: '47%' },
 });

@@ -26,7 +26,7 @@ export function useFileExport(
   async function shareFile(): Promise<void> {
     await files.shareFile(await createFile());
     // The share sheet does not report whether the user canceled.
-    showNotice({ message: `${fileLabel} exported. Check that you saved it.` });
+    showNotice({ message: `${fileLabel} created. Check it’s saved.` });
   }
 
   async function saveFile(): Promise<void> {

@@ -9,12 +9,12 @@ import { parseBackup } from '@/persistence/parse-backup';
 import { importState } from '@/store/import-thunks';
 import { buildReading, buildState, buildTracker } from '@testing/builders';
 import version1Backup from '@testing/fixtures/version-1/backup.json';
+import { AUTO_FORMAT } from '@testing/format-options';
 import { createLoadedStore, loadValidState } from '@testing/loaded-store';
 
 import { describeFileError } from './describe-file-error';
 import { planAddition } from './plan-addition';
 
-const FORMAT = { decimalPlaces: 'auto', decimalSeparator: '.', groupingSeparator: ',' } as const;
 const STATE = buildState({ trackers: [buildTracker()], readings: [buildReading()] });
 const BACKUP_TEXT = JSON.stringify(version1Backup);
 const PLACEHOLDER = '<replacement>';
@@ -85,13 +85,13 @@ describe('1,000 seeded mutations of a backup', () => {
   test('a rejected file yields a cause and no state to import', () => {
     for (const error of ERRORS) {
       expect(error).not.toHaveProperty('backup');
-      expect(describeFileError(error, FORMAT).message).toMatch(/^(?!.*undefined)[A-Z].+\.$/);
+      expect(describeFileError(error, AUTO_FORMAT).message).toMatch(/^(?!.*undefined)[A-Z].+\.$/);
     }
   });
 
   test.each([
     ['replacing', (backupState) => backupState],
-    ['adding', (backupState) => planAddition(STATE, backupState, FORMAT).nextState],
+    ['adding', (backupState) => planAddition(STATE, backupState, AUTO_FORMAT).nextState],
   ])('an accepted file loads whole after %s', async (_, getImportedState) => {
     for (const importedState of ACCEPTED_STATES.map(getImportedState)) {
       const { store, storage } = await createLoadedStore(STATE);
@@ -113,10 +113,10 @@ describe('1,000 seeded mutations of a backup', () => {
       const quantities = [
         ...cards
           .filter(({ kind }) => kind === 'converter')
-          .map((card) => formatInUnit(card, card.toUnitId, FORMAT)),
+          .map((card) => formatInUnit(card, card.toUnitId, AUTO_FORMAT)),
         ...trackers.flatMap((tracker) =>
           (readingsByTrackerId[tracker.id] ?? []).map(({ valueBase }) =>
-            formatReadingValue(valueBase, tracker, FORMAT),
+            formatReadingValue(valueBase, tracker, AUTO_FORMAT),
           ),
         ),
       ];

@@ -46,8 +46,8 @@ export function BackupPreview({
         <ImportMessage title={title} message={message} isCompact />
         <ListSection>
           <ListRow
-            title={fileName}
-            subtitle={`Exported ${dateText}, ${formatClockTime(exportTime, dateOptions)}`}
+            title={`Exported ${dateText}, ${formatClockTime(exportTime, dateOptions)}`}
+            subtitle={fileName}
             leading={<Icon icon={FileText} color="accent" />}
           />
           <RecordCountGrid counts={countRecords(backup.state)} separators={locale} />

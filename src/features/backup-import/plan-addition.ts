@@ -31,7 +31,7 @@ export function planAddition(
   if (result.status === 'restored') {
     return {
       title: 'Ready to restore',
-      message: 'Everything comes back as it was, settings included.',
+      message: 'Your dashboards, readings and settings will come back just as they were.',
       nextState: result.state,
       isRestore: true,
     };

@@ -1,6 +1,6 @@
-import { describeDamage } from './describe-damage';
+import { AUTO_FORMAT } from '@testing/format-options';
 
-const SEPARATORS = { decimalSeparator: '.', groupingSeparator: ',' };
+import { describeDamage } from './describe-damage';
 
 test.each([
   ['2 readings', ['reading', 'reading'], 'invalid'],
@@ -15,5 +15,5 @@ test.each([
 ])('says "%s"', (expectedText, recordKinds, cause) => {
   const issues = recordKinds.map((recordKind) => ({ recordKind, cause }));
 
-  expect(describeDamage(issues, SEPARATORS)).toBe(expectedText);
+  expect(describeDamage(issues, AUTO_FORMAT).replaceAll('\u00A0', ' ')).toBe(expectedText);
 });

@@ -21,7 +21,7 @@ function pressButton(name: string) {
 test('shows an error screen when a screen fails to render', async () => {
   await renderWithFailingSettings('/settings');
 
-  expect(screen.getByRole('heading', { name: 'Something went wrong' })).toBeVisible();
+  expect(screen.getByRole('heading', { name: 'Unexpected error' })).toBeVisible();
 });
 
 test('still exports a backup', async () => {

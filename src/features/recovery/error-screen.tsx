@@ -17,7 +17,7 @@ export function ErrorScreen({ onRetry }: { onRetry: () => void }): ReactElement 
     : 'Your dashboards and readings are safe.';
   return (
     <RecoveryLayout
-      title="Something went wrong"
+      title="Unexpected error"
       message={`Units couldn’t show that screen. ${dataStatusText}`}
       primaryButton={<Button label="Try again" onPress={onRetry} />}
     >

@@ -13,6 +13,8 @@ type RecoveryLayoutProps = {
   title: string;
   message: string;
   primaryButton: ReactNode;
+  /** Shrinks the illustration, to leave room for more rows. */
+  isCompact?: boolean;
   children: ReactNode;
 };
 
@@ -21,9 +23,10 @@ export function RecoveryLayout({
   title,
   message,
   primaryButton,
+  isCompact = false,
   children,
 }: RecoveryLayoutProps): ReactElement {
-  const illustrationWidth = useIsShortWindow() ? 110 : 180;
+  const illustrationWidth = (useIsShortWindow() ? 190 : 280) - (isCompact ? 80 : 0);
   return (
     <>
       <Screen>

@@ -52,7 +52,7 @@ export function RecoveryScreen({ failure, loadData }: RecoveryScreenProps): Reac
     return (
       <RecoveryLayout
         title="Can’t read your data"
-        message="Nothing has been changed. If trying again doesn’t help, export the raw data and start fresh."
+        message="Nothing has been changed. If trying again doesn’t help, you can export the raw data and then start fresh."
         primaryButton={retryButton}
       >
         <ListSection>
@@ -66,6 +66,7 @@ export function RecoveryScreen({ failure, loadData }: RecoveryScreenProps): Reac
   const damageText = describeDamage([...failure.issuesByKey.values()].flat(), locale);
   return (
     <RecoveryLayout
+      isCompact
       title="Some data is damaged"
       message={`Units can’t open ${damageText}. You can continue with the rest; the damaged data is set aside.`}
       primaryButton={<Button label="Continue" onPress={() => continueWithValidData(failure)} />}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SectionLabel } from '@/components/section-label';
 import { SegmentedControl, type SegmentOption } from '@/components/segmented-control';
@@ -27,7 +27,8 @@ export function DecimalPlacesSection(): ReactElement {
   const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const formatOptions = useNumberFormat();
-  const canFitOneRow = useContentWidth() >= OPTIONS.length * MIN_TOUCH_SIZE;
+  const segmentWidth = MIN_TOUCH_SIZE * Math.max(useWindowDimensions().fontScale, 1);
+  const canFitOneRow = useContentWidth() >= OPTIONS.length * segmentWidth;
   const rows = canFitOneRow
     ? [OPTIONS]
     : [OPTIONS.slice(0, SPLIT_INDEX), OPTIONS.slice(SPLIT_INDEX)];

@@ -14,7 +14,7 @@ export function EmptyTrackerList(): ReactElement {
     <EmptyState
       illustration={<EmptyTrackerIllustration width={illustrationWidth} color="weight" />}
       title="No trackers yet"
-      message="Add a tracker card to follow your weight, your run times or anything else you measure."
+      message="Add a tracker card to follow your weight, run times or anything you measure."
     >
       <Button icon={Plus} label="Add card" onPress={() => openScreen('/card-editor')} />
       <Button variant="text" label="Import readings" onPress={() => openScreen('/csv-import')} />

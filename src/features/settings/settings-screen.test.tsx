@@ -82,7 +82,7 @@ test('confirms an export', async () => {
 
   await pressControl('button', 'Export a backup');
 
-  expect(screen.getByText(/^Backup exported/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Backup created/)).toBeOnTheScreen();
 });
 
 test('shares once on a double tap', async () => {

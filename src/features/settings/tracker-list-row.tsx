@@ -11,35 +11,22 @@ import type { Tracker } from '@/domain/trackers/tracker';
 import { useExclusiveTask } from '@/hooks/use-exclusive-task';
 import { useNumberFormat } from '@/hooks/use-number-format';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
-import { useServices } from '@/services/use-services';
-import { flushPendingWrites } from '@/store/flush-pending-writes';
+import { useTrackerDeletion } from '@/hooks/use-tracker-deletion';
 import { selectTrackerReadings } from '@/store/readings-slice';
-import { useAppDispatch, useAppSelector } from '@/store/store-hooks';
-import { deleteTracker } from '@/store/trackers-slice';
+import { useAppSelector } from '@/store/store-hooks';
 
 type TrackerListRowProps = { tracker: Tracker; isEditing: boolean };
 
 export function TrackerListRow({ tracker, isEditing }: TrackerListRowProps): ReactElement {
-  const { dialogs } = useServices();
-  const dispatch = useAppDispatch();
   const formatOptions = useNumberFormat();
   const { openScreen } = useScreenNavigation();
+  const deleteTracker = useTrackerDeletion(tracker);
   const { runTask } = useExclusiveTask();
   const readings = useAppSelector((state) => selectTrackerReadings(state, tracker.id));
   const countText = formatReadingCount(readings.length, formatOptions);
 
   async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await dialogs.requestConfirmation({
-      title: `Delete “${tracker.name}”?`,
-      message: `Its ${countText} and its cards will be deleted too. This can’t be undone.`,
-      confirmLabel: 'Delete',
-      cancelLabel: 'Cancel',
-    });
-    if (!isConfirmed) {
-      return;
-    }
-    dispatch(deleteTracker({ trackerId: tracker.id }));
-    if (await dispatch(flushPendingWrites())) {
+    if (await deleteTracker()) {
       showToast({ message: 'Tracker deleted' });
     }
   }
