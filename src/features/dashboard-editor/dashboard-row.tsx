@@ -12,6 +12,7 @@ import { selectCardCount } from '@/store/cards-slice';
 import { moveDashboard, selectActiveDashboardId } from '@/store/dashboards-slice';
 import { useAppDispatch, useAppSelector } from '@/store/store-hooks';
 import { CARD_PADDING, CARD_RADIUS } from '@/theme/metrics';
+import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/theme/text-styles';
 import { useTheme } from '@/theme/use-theme';
 
 import { DashboardRowControls } from './dashboard-row-controls';
@@ -25,6 +26,9 @@ type DashboardRowProps = {
   onPress: () => void;
 };
 
+/** Makes the name as large as body text at 200%. Any larger, and single words would wrap. */
+const MAX_NAME_FONT_SCALE = 1.7;
+
 export function DashboardRow({
   dashboard,
   dashboardCount,
@@ -36,6 +40,7 @@ export function DashboardRow({
   const isActive = useAppSelector((state) => selectActiveDashboardId(state) === dashboard.id);
   const cardCount = useAppSelector((state) => selectCardCount(state, dashboard.id));
   const subtitle = cardCount === 0 ? 'No cards' : formatCardCount(cardCount);
+  const maxFontScale = isEditing ? MAX_FIXED_LAYOUT_FONT_SCALE : MAX_NAME_FONT_SCALE;
   const moveActions = createMoveActions(dashboard.sortIndex, dashboardCount, (toIndex) =>
     dispatch(moveDashboard({ dashboardId: dashboard.id, toIndex })),
   );
@@ -51,10 +56,10 @@ export function DashboardRow({
       >
         <SymbolBadge symbol={dashboard.symbol} isSelected={isActive} />
         <View style={styles.texts}>
-          <Text variant="heading" numberOfLines={2}>
+          <Text variant="heading" numberOfLines={3} maxFontSizeMultiplier={maxFontScale}>
             {dashboard.name}
           </Text>
-          <Text variant="caption" color="textMuted">
+          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={maxFontScale}>
             {subtitle}
           </Text>
         </View>

@@ -18,8 +18,8 @@ const MIN_HINT_HEIGHT = 52;
 
 function getEditingHint(dashboardCount: number): string {
   return dashboardCount === 1
-    ? 'Tap it to change its name or symbol.\nYour only dashboard cannot be deleted.'
-    : 'Tap one to change its name or symbol.\nDrag its handle to move it.';
+    ? 'Tap it to rename it.\nYour only dashboard cannot be deleted.'
+    : 'Tap one to rename it.\nDrag its handle to move it.';
 }
 
 export function DashboardsFooter({
@@ -49,6 +49,6 @@ export function DashboardsFooter({
 }
 
 const styles = StyleSheet.create({
-  hint: { minHeight: MIN_HINT_HEIGHT, justifyContent: 'center' },
-  hintText: { textAlign: 'center' },
+  hint: { minHeight: MIN_HINT_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  hintText: { maxWidth: 270, textAlign: 'center' },
 });

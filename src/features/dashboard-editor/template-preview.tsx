@@ -6,7 +6,7 @@ import { Icon } from '@/components/icon';
 import { CategoryIllustration } from '@/components/illustrations/category-illustration';
 import { TrackerIllustration } from '@/components/illustrations/tracker-illustration';
 import { Text } from '@/components/text';
-import { computeCellSize } from '@/domain/dashboards/grid-layout';
+import { assignGridRows, computeCellSize } from '@/domain/dashboards/grid-layout';
 import {
   describeTemplateCard,
   isTemplateTrackerCard,
@@ -18,7 +18,9 @@ import { useLocale } from '@/hooks/use-locale';
 import { getTintColor } from '@/theme/get-tint-color';
 import { useTheme } from '@/theme/use-theme';
 
-const GRID_METRICS = { columnWidth: 70, rowHeight: 24, gap: 4 };
+const COLUMN_WIDTH = 72;
+const GAP = 4;
+const PREVIEW_HEIGHT = 164;
 const ILLUSTRATION_SIZE = 38;
 
 function renderPicture(card: TemplateCard, color: CategoryId): ReactNode {
@@ -40,6 +42,8 @@ export const TemplatePreview = memo(function TemplatePreview({
 }): ReactElement {
   const theme = useTheme();
   const { regionCode } = useLocale();
+  const rowCount = assignGridRows(template.cards, 2).at(-1)?.endRowIndex ?? 1;
+  const rowHeight = (PREVIEW_HEIGHT + GAP) / rowCount - GAP;
   return (
     <View style={styles.grid}>
       {template.cards.map((card) => {
@@ -48,7 +52,11 @@ export const TemplatePreview = memo(function TemplatePreview({
         return (
           <View
             key={label}
-            style={[styles.card, computeCellSize(card.size, GRID_METRICS), { backgroundColor }]}
+            style={[
+              styles.card,
+              computeCellSize(card.size, { columnWidth: COLUMN_WIDTH, rowHeight, gap: GAP }),
+              { backgroundColor },
+            ]}
           >
             {renderPicture(card, color)}
             <Text variant="control" color={color} allowFontScaling={false} style={styles.label}>
@@ -65,8 +73,8 @@ const styles = StyleSheet.create({
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: GRID_METRICS.gap,
-    width: computeCellSize('wide', GRID_METRICS).width,
+    gap: GAP,
+    width: 2 * COLUMN_WIDTH + GAP,
   },
   card: {
     flexDirection: 'row',

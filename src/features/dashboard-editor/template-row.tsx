@@ -11,7 +11,7 @@ import { TemplatePreview } from './template-preview';
 type TemplateRowProps = { template: Template; isSelected: boolean; onPress: () => void };
 
 /** At the default text size. With less room, the preview wraps below the summary. */
-const MIN_SUMMARY_WIDTH = 100;
+const MIN_SUMMARY_WIDTH = 96;
 
 export function TemplateRow({ template, isSelected, onPress }: TemplateRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();

@@ -56,6 +56,7 @@ export const CardGrid = memo(function CardGrid({
         <Sortable.Flex
           {...SORTABLE_PROPS}
           gap={GRID_GAP}
+          customHandle
           sortEnabled={isReordering}
           scrollableRef={scrollViewRef}
           dragActivationDelay={DRAG_ACTIVATION_DELAY_MS}

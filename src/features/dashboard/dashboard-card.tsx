@@ -10,9 +10,9 @@ import { moveCard, selectCardById } from '@/store/cards-slice';
 import { useAppDispatch, useAppSelector } from '@/store/store-hooks';
 import { ANIMATION_DURATION_MS } from '@/theme/metrics';
 
+import { CardDragHandle } from './card-drag-handle';
 import { DashboardConverterCard } from './dashboard-converter-card';
 import { DashboardTrackerCard } from './dashboard-tracker-card';
-import { DragGrip } from './drag-grip';
 
 type DashboardCardProps = {
   cardId: string;
@@ -67,7 +67,7 @@ export const DashboardCard = memo(function DashboardCard({
         ) : (
           <DashboardTrackerCard card={card} isActive={!isReordering} {...interaction} />
         )}
-        {isReordering && <DragGrip />}
+        {isReordering && <CardDragHandle />}
       </Animated.View>
     </LayoutAnimationConfig>
   );

@@ -3,12 +3,8 @@ import type { ReactElement } from 'react';
 import type { CardInteraction } from '@/components/cards/card-frame';
 import { TrackerCardView } from '@/components/cards/tracker-card-view';
 import type { TrackerCard } from '@/domain/dashboards/card';
-import { useDateOptions } from '@/hooks/use-date-options';
-import { useNumberFormat } from '@/hooks/use-number-format';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
-import { selectTrackerReadings } from '@/store/readings-slice';
-import { useAppSelector } from '@/store/store-hooks';
-import { selectTrackerById } from '@/store/trackers-slice';
+import { useTrackerDisplay } from '@/hooks/use-tracker-display';
 
 type DashboardTrackerCardProps = CardInteraction & {
   card: TrackerCard;
@@ -22,11 +18,8 @@ export function DashboardTrackerCard({
   ...interaction
 }: DashboardTrackerCardProps): ReactElement | null {
   const { openScreen } = useScreenNavigation();
-  const tracker = useAppSelector((state) => selectTrackerById(state, trackerId));
-  const readings = useAppSelector((state) => selectTrackerReadings(state, trackerId));
-  const formatOptions = useNumberFormat();
-  const dateOptions = useDateOptions();
-  if (tracker === undefined) {
+  const display = useTrackerDisplay(trackerId);
+  if (display === null) {
     return null;
   }
 
@@ -37,11 +30,8 @@ export function DashboardTrackerCard({
   return (
     <TrackerCardView
       {...interaction}
+      {...display}
       size={size}
-      tracker={tracker}
-      readings={readings}
-      formatOptions={formatOptions}
-      dateOptions={dateOptions}
       onAddReading={isActive ? openReadingEditor : undefined}
     />
   );

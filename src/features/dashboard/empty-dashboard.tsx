@@ -23,7 +23,7 @@ export function EmptyDashboard(): ReactElement {
       <EmptyState
         illustration={<EmptyDashboardIllustration width={width} />}
         title="No cards yet"
-        message="Keep the conversions you use most, and the measurements you follow, one glance away."
+        message="Keep the conversions you use most, and the measurements you follow, one glance&nbsp;away."
       >
         <Button label="Add card" icon={Plus} onPress={() => openScreen('/card-editor')} />
         <Button

@@ -16,7 +16,7 @@ export function ReorderToolbar({ onDone }: { onDone: () => void }): ReactElement
         maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE}
         style={styles.hint}
       >
-        Hold a card, then drag it to its new place.
+        Hold a card, then&nbsp;drag&nbsp;it.
       </Text>
       <Button label="Done" onPress={onDone} style={styles.button} />
     </Toolbar>

@@ -1,6 +1,7 @@
 import GripHorizontal from 'lucide-react-native/icons/grip-horizontal';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Sortable from 'react-native-sortables';
 
 import { Icon } from '@/components/icon';
 import { CARD_RADIUS, PILL_RADIUS } from '@/theme/metrics';
@@ -8,15 +9,18 @@ import { useTheme } from '@/theme/use-theme';
 
 const GRIP_HEIGHT = 16;
 
-/** Marks a card as movable. It also covers the card, so that no touch reaches a control. */
-export function DragGrip(): ReactElement {
+/**
+ * Covers a card in reorder mode. Mounting it creates the native drag gesture anew, which matters on
+ * iOS: with gesture-handler 2, a gesture that outlives a screen change can leave its item stuck.
+ */
+export function CardDragHandle(): ReactElement {
   const { accentFill } = useTheme().colors;
   return (
-    <View aria-hidden style={[styles.outline, { borderColor: accentFill }]}>
+    <Sortable.Handle style={[styles.outline, { borderColor: accentFill }]}>
       <View style={[styles.grip, { backgroundColor: accentFill }]}>
         <Icon icon={GripHorizontal} size={GRIP_HEIGHT} color="onAccent" />
       </View>
-    </View>
+    </Sortable.Handle>
   );
 }
 
