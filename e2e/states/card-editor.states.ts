@@ -1,0 +1,52 @@
+import { test } from '@playwright/test';
+
+import { createStorageEntries } from '@/persistence/storage-entries';
+
+import { createDemoState } from '../../dev/demo-data/create-demo-state';
+import { captureState } from '../support/capture-state';
+import { getCard, openCardMenu, tapButton } from '../support/dashboard';
+import { openApp } from '../support/open-app';
+
+test('fresh install', async ({ page }) => {
+  await openApp(page);
+  await tapButton(page, 'Add card');
+  await tapButton(page, 'Volume');
+  await captureState(page, 'card-editor-category');
+  await tapButton(page, 'Choose units');
+  await captureState(page, 'card-editor-units');
+  await tapButton(page, 'Ingredient: None');
+  await page.getByRole('radio', { name: 'Plain flour' }).tap();
+  await captureState(page, 'card-editor-ingredient');
+  await tapButton(page, 'Choose size');
+  for (const sizeName of ['Small', 'Wide', 'Large']) {
+    await tapButton(page, sizeName);
+    await captureState(page, `card-editor-size-${sizeName.toLowerCase()}`);
+  }
+  await tapButton(page, 'Add card');
+
+  await getCard(page, 'Plain flour').waitFor();
+  await tapButton(page, 'Add card');
+  await page.getByRole('radio', { name: 'Tracker' }).tap();
+  await captureState(page, 'card-editor-no-trackers');
+  await tapButton(page, 'New tracker');
+  await captureState(page, 'card-editor-new-tracker');
+  await tapButton(page, 'Custom');
+  await tapButton(page, 'Choose size');
+  await captureState(page, 'card-editor-tracker-name-error');
+});
+
+test('existing data', async ({ page }) => {
+  const storageEntries = createStorageEntries(createDemoState('2027-01-09T09:41:00Z'));
+  await openApp(page, { storageEntries });
+  await openCardMenu(page, 'Oven');
+  await tapButton(page, 'Edit');
+  await page.getByText('Edit card').waitFor();
+  await captureState(page, 'card-editor-edit');
+  await tapButton(page, 'Close');
+  await tapButton(page, 'Add card');
+  await page.getByRole('radio', { name: 'Tracker' }).tap();
+  await captureState(page, 'card-editor-trackers');
+  await tapButton(page, /^My weight, /);
+  await tapButton(page, 'Large');
+  await captureState(page, 'card-editor-tracker-size');
+});

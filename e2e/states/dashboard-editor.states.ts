@@ -1,0 +1,49 @@
+import { test } from '@playwright/test';
+
+import { createStorageEntries } from '@/persistence/storage-entries';
+import { buildState } from '@testing/builders';
+import { buildNumberedDashboards } from '@testing/dashboard-builders';
+
+import { createDemoState } from '../../dev/demo-data/create-demo-state';
+import { captureState } from '../support/capture-state';
+import { tapButton } from '../support/dashboard';
+import { openApp } from '../support/open-app';
+import { startTouch } from '../support/touch';
+
+test('switcher', async ({ page }) => {
+  const storageEntries = createStorageEntries(createDemoState('2027-01-09T09:41:00Z'));
+  await openApp(page, { storageEntries });
+  await tapButton(page, /switch dashboard/);
+  await captureState(page, 'dashboards-list');
+  await tapButton(page, 'Edit');
+  await captureState(page, 'dashboards-editing');
+  const touch = await startTouch(page.getByTestId('drag-handle-trip'), 300);
+  await touch.moveBy({ deltaY: -100 });
+  await captureState(page, 'dashboards-mid-drag');
+  await touch.release();
+  await tapButton(page, 'Edit Cooking');
+  await captureState(page, 'dashboards-rename');
+});
+
+test('new dashboard', async ({ page }) => {
+  await openApp(page);
+  await tapButton(page, /switch dashboard/);
+  await tapButton(page, 'Edit');
+  await captureState(page, 'dashboards-only-one');
+  await tapButton(page, 'Done');
+  await tapButton(page, 'New dashboard');
+  await captureState(page, 'dashboards-create');
+  await tapButton(page, 'Create dashboard');
+  await captureState(page, 'dashboards-name-error');
+  await tapButton(page, 'Kitchen');
+  await captureState(page, 'dashboards-create-kitchen');
+  await tapButton(page, 'Create dashboard');
+  await captureState(page, 'dashboards-created');
+});
+
+test('20 dashboards', async ({ page }) => {
+  const state = buildState({ dashboards: buildNumberedDashboards(20) });
+  await openApp(page, { storageEntries: createStorageEntries(state) });
+  await tapButton(page, /switch dashboard/);
+  await captureState(page, 'dashboards-20');
+});
