@@ -25,6 +25,12 @@ const WORD_PATTERN = /[^ -@[-`{-~°²³′]+/g;
 /** A number, finished or not, with at most a target: "1 1/", "5 to cm", "cm in 5". */
 const MISSING_UNIT_PATTERN = /(?:^|^\D+ i[ns] )[-\d.,:/ ]+(?:$|to\b)/i;
 
+/** In "1 cup rice flour", the unknown name is "rice flour" and not "flour". */
+function joinIngredientText(word: string, ingredientText: string, query: string): string {
+  const phrases = [`${word} ${ingredientText}`, `${ingredientText} ${word}`];
+  return phrases.find((phrase) => query.includes(phrase))?.trim() ?? word;
+}
+
 function hasOversizedNumber(text: string, decimalSeparator: string): boolean {
   return [...text.matchAll(NUMBER_PATTERN)].some(
     ([numberText]) =>
@@ -54,11 +60,11 @@ function findCategoryError(
 /** Explains why `matchQuery` has no match for `query`. */
 export function diagnoseQuery(query: string, locale: QueryLocale): QueryError {
   const normalizedQuery = normalizeQuery(query);
-  const { text } = normalizedQuery;
+  const { text, ingredientText } = normalizedQuery;
   const queryWords = text.replace(NUMBER_PATTERN, ' ').match(WORD_PATTERN) ?? [];
   const unknownWord = queryWords.find((word) => !isKnownWord(word));
   if (unknownWord !== undefined) {
-    return { reason: 'unknown-word', word: unknownWord };
+    return { reason: 'unknown-word', word: joinIngredientText(unknownWord, ingredientText, query) };
   }
   if (hasOversizedNumber(text, locale.decimalSeparator)) {
     return { reason: 'too-large' };

@@ -25,10 +25,11 @@ const INGREDIENT_PATTERN = new RegExp(
 export function extractIngredient(text: string): {
   remainingText: string;
   ingredientId: IngredientId | null;
+  ingredientText: string;
 } {
   const match = INGREDIENT_PATTERN.exec(text);
   if (match === null) {
-    return { remainingText: text, ingredientId: null };
+    return { remainingText: text, ingredientId: null, ingredientText: '' };
   }
   const [matchedText, name = ''] = match;
   const textBefore = text.slice(0, match.index).trim();
@@ -36,5 +37,6 @@ export function extractIngredient(text: string): {
   return {
     remainingText: `${textBefore} ${textAfter}`.trim(),
     ingredientId: INGREDIENT_IDS_BY_NAME.get(createNameKey(name)) ?? null,
+    ingredientText: name,
   };
 }

@@ -1,11 +1,11 @@
 import type { IngredientId } from '../ingredients/ingredients';
 import { getRegionalUnitId } from '../units/regional-units';
 import { getUnit, type UnitId } from '../units/units';
-import { findUnitIds, isInCategories } from './find-unit-ids';
+import { findUnitIds, getUnitIndex, isInCategories } from './find-unit-ids';
 import { getKitchenCategoryIds, rankKitchenUnitIds } from './kitchen-units';
 import { getUnitRegionCode, listCounterparts } from './list-counterparts';
 import type { ParsedQuantity } from './parsed-quantity';
-import { createUnitKey } from './unit-key';
+import { getUnitKey } from './unit-key';
 
 /** By unit key. These name a unit only as a target: "0.375 in to fraction", "60 mph in km". */
 const TARGET_ALIASES = new Map<string, readonly UnitId[]>([
@@ -20,7 +20,7 @@ const SYSTEM_KEYS = ['metric', 'uk', 'us'];
 
 export const TARGET_NAMES = [...TARGET_ALIASES.keys(), 'metric', 'imperial'];
 
-/** Who asks for 180 cm in feet may well mean feet and inches. */
+/** Listed after a target where they suit the size: 180 cm in feet, then in feet and inches. */
 const COMPANION_UNIT_IDS: Partial<Record<UnitId, readonly UnitId[]>> = {
   inch: ['fractional-inch'],
   foot: ['foot-inch', 'foot-fractional-inch'],
@@ -41,7 +41,7 @@ function findNamedUnitIds(
     return rankKitchenUnitIds(findUnitIds(targetText, { regionCode, categoryIds }), ingredientId);
   }
   const { categoryId, notation } = getUnit(source.unitId);
-  const aliasIds = (TARGET_ALIASES.get(createUnitKey(targetText)) ?? []).filter((unitId) =>
+  const aliasIds = (TARGET_ALIASES.get(getUnitKey(targetText)) ?? []).filter((unitId) =>
     isInCategories(unitId, [categoryId]),
   );
   if (aliasIds.length === 0) {
@@ -49,6 +49,12 @@ function findNamedUnitIds(
   }
   const sameNotationIds = aliasIds.filter((unitId) => getUnit(unitId).notation === notation);
   return sameNotationIds.length > 0 ? sameNotationIds : aliasIds;
+}
+
+/** True if `targetText` is a target for some quantity. */
+export function isTargetName(targetText: string): boolean {
+  const key = getUnitKey(targetText);
+  return getUnitIndex().has(key) || TARGET_ALIASES.has(key) || SYSTEM_KEYS.includes(key);
 }
 
 /** The units that `targetText` can mean for `source`. An empty text gives its counterparts. */
@@ -61,7 +67,7 @@ export function findTargetUnitIds(
   if (targetText === '') {
     return listCounterparts(source, ingredientId, regionCode);
   }
-  const key = createUnitKey(targetText);
+  const key = getUnitKey(targetText);
   if (SYSTEM_KEYS.includes(key)) {
     const systemRegionCode = key === 'us' ? 'US' : 'GB';
     return [
@@ -69,11 +75,10 @@ export function findTargetUnitIds(
       ...listCounterparts(source, ingredientId, systemRegionCode),
     ].filter((unitId) => (getUnit(unitId).system === 'metric') === (key === 'metric'));
   }
-  const counterpartIds = listCounterparts(source, ingredientId, regionCode);
-  return findNamedUnitIds(targetText, source, ingredientId, regionCode).flatMap((unitId) => [
-    unitId,
-    ...counterpartIds.filter((counterpartId) =>
-      COMPANION_UNIT_IDS[unitId]?.includes(counterpartId),
-    ),
-  ]);
+  return findNamedUnitIds(targetText, source, ingredientId, regionCode).flatMap((unitId) => {
+    const companionIds = (COMPANION_UNIT_IDS[unitId] ?? []).filter((companionId) =>
+      listCounterparts(source, ingredientId, regionCode).includes(companionId),
+    );
+    return [unitId, ...companionIds];
+  });
 }

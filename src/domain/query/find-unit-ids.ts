@@ -7,7 +7,7 @@ import {
   UNIT_ALIASES,
   type UnitAliases,
 } from './unit-aliases';
-import { createUnitKey } from './unit-key';
+import { getUnitKey } from './unit-key';
 
 export type UnitLookupOptions = {
   /** Decides which meaning of "pint" or "ton" comes first. */
@@ -27,13 +27,13 @@ const METRIC_KITCHEN_UNIT_IDS: readonly UnitId[] = [
 const NON_METRIC_REGION_CODES = ['US', 'GB'];
 
 function indexAliases(aliases: UnitAliases): UnitIndex {
-  return new Map(Object.entries(aliases).map(([name, unitIds]) => [createUnitKey(name), unitIds]));
+  return new Map(Object.entries(aliases).map(([name, unitIds]) => [getUnitKey(name), unitIds]));
 }
 
 function createUnitIndex(): UnitIndex {
   const index = indexAliases(UNIT_ALIASES);
   for (const { id, symbol, name, singularName } of UNITS) {
-    for (const key of [symbol, name, singularName].map(createUnitKey)) {
+    for (const key of [symbol, name, singularName].map(getUnitKey)) {
       // Inches and fractional inches share a symbol, which stays with the first.
       index.set(key, index.get(key) ?? [id]);
     }
@@ -46,7 +46,7 @@ const CONTEXTUAL_INDEX = indexAliases(CONTEXTUAL_ALIASES);
 let unitIndex: UnitIndex | undefined;
 
 /** Built on first use, to keep it out of the app's start-up. */
-function getUnitIndex(): UnitIndex {
+export function getUnitIndex(): UnitIndex {
   unitIndex ??= createUnitIndex();
   return unitIndex;
 }
@@ -84,7 +84,7 @@ export function findUnitIds(
   if (/(?:^|[^a-z^\d])[23]/i.test(unitName)) {
     return [];
   }
-  const key = createUnitKey(unitName);
+  const key = getUnitKey(unitName);
   const unitIds = [
     ...(CASE_SENSITIVE_INDEX.get(unitName.trim()) ?? getUnitIndex().get(key) ?? []),
     ...((categoryIds && CONTEXTUAL_INDEX.get(key)) ?? []),

@@ -1,5 +1,6 @@
 import { convertWithIngredient } from '../ingredients/convert-with-ingredient';
 import type { IngredientId } from '../ingredients/ingredients';
+import { removeFloatingPointNoise } from '../numbers/decimal-text';
 import { convertValue } from '../units/convert-value';
 import { getRegionalUnitId } from '../units/regional-units';
 import { getUnit, type UnitId } from '../units/units';
@@ -8,6 +9,14 @@ import type { ParsedQuantity } from './parsed-quantity';
 
 /** Regions where people give their weight in stones. */
 const STONE_REGION_CODES = ['GB', 'IE', 'IM', 'JE', 'GG'];
+/** A region that prefers the matching target: minutes per mile for mph, metric spoons for a metric cup. */
+const IMPLIED_REGION_CODES: Partial<Record<UnitId, string>> = {
+  'mile-per-hour': 'US',
+  'kilometer-per-hour': 'NZ',
+  'metric-cup': 'NZ',
+  'metric-tablespoon': 'NZ',
+  'metric-teaspoon': 'NZ',
+};
 const TABLESPOONS_PER_QUARTER_CUP = 4;
 
 /** A UK or US unit sets the region, so that a US gallon is 8 pints on any device. */
@@ -15,7 +24,8 @@ export function getUnitRegionCode(unitId: UnitId, deviceRegionCode: string): str
   if (getUnit(unitId).system === 'us') {
     return 'US';
   }
-  return getRegionalUnitId(unitId, 'US') === unitId ? deviceRegionCode : 'GB';
+  const isUkUnit = getRegionalUnitId(unitId, 'US') !== unitId;
+  return isUkUnit ? 'GB' : (IMPLIED_REGION_CODES[unitId] ?? deviceRegionCode);
 }
 
 function listKitchenCounterparts(
@@ -45,7 +55,8 @@ function listRegionalCounterparts({ value, unitId }: ParsedQuantity, regionCode:
   const rule = COUNTERPART_RULES.find(
     ({ from, below }) =>
       from.includes(unitId) &&
-      (below === undefined || convertValue(Math.abs(value), unitId, from[0] ?? unitId) < below),
+      (below === undefined ||
+        removeFloatingPointNoise(convertValue(Math.abs(value), unitId, from[0] ?? unitId)) < below),
   );
   const unitRegionCode = getUnitRegionCode(unitId, regionCode);
   const unitIds = (rule?.to ?? []).map((toUnitId) => getRegionalUnitId(toUnitId, unitRegionCode));

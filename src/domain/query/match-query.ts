@@ -1,5 +1,4 @@
 import type { IngredientId } from '../ingredients/ingredients';
-import type { CategoryId } from '../units/category-id';
 import { getUnit, type UnitId } from '../units/units';
 import { findTargetUnitIds } from './find-target-unit-ids';
 import { findUnitIds } from './find-unit-ids';
@@ -76,7 +75,7 @@ function matchSplit(
     return matches;
   }
   // The target can give an abbreviation another meaning: "2 c to ml".
-  const categoryIds: CategoryId[] = targetIds.map((unitId) => getUnit(unitId).categoryId);
+  const categoryIds = targetIds.map((unitId) => getUnit(unitId).categoryId);
   return matchTargets(
     parseQuantity(sourceText, { ...locale, categoryIds }),
     targetText,

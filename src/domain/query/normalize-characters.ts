@@ -1,4 +1,5 @@
 const VULGAR_FRACTION_PATTERN = /[¼-¾⅐-⅞]/g;
+const FULL_WIDTH_PATTERN = /[！-～]/g;
 /** "× 10^6", "x10^-3" or "×10⁶" after a digit. */
 const POWER_OF_TEN_PATTERN = /(\d) ?[x×*] ?10(?:\^([-−]?\d+)|(⁻?[⁰¹²³⁴-⁹]+))/g;
 
@@ -23,6 +24,7 @@ const REPLACEMENTS: readonly [pattern: RegExp, replacement: string][] = [
 export function normalizeCharacters(text: string): string {
   const expandedText = text
     .replace(VULGAR_FRACTION_PATTERN, (fraction) => ` ${fraction.normalize('NFKC')}`)
+    .replace(FULL_WIDTH_PATTERN, (character) => character.normalize('NFKC'))
     .replace(
       POWER_OF_TEN_PATTERN,
       (_, digit: string, exponent: string | undefined, superscript: string) =>

@@ -7,18 +7,22 @@ export type NormalizedQuery = {
   /** Numbers in digits, units and connecting words, with single spaces. */
   text: string;
   ingredientId: IngredientId | null;
+  /** The ingredient as it was typed; empty if there is none. */
+  ingredientText: string;
   /** True for "how many cups in gallon". */
   isTargetFirst: boolean;
 };
 
 const FILLER_PATTERN =
-  /\b(?:how(?: (?:many?|much?|long|far|tall|high|heavy|hot|cold|fast|big))?|what(?:'?s)?|convert(?:er|ed)?|conversion|please|about|around|roughly|approx(?:imately)?|there|do(?:es)?|weighs?)\b\.?|[?!≈~•]|\.$/gi;
+  /\b(?:how(?: (?:many?|much?|long|far|tall|high|heavy|hot|cold|fast|big))?|what(?:'?s)?|convert(?:er|ed)?|conversion|from|please|about|around|roughly|approx(?:imately)?|there|do(?:es)?|weighs?)\b\.?|[?!≈~•]|\.$/gi;
 /** Words in a recipe that leave the weight as it is, unlike "sifted" or "heaped". */
 const PREPARATION_PATTERN =
-  /,? ?\b(?:softened|melted|chilled|cold|(?:luke)?warm|hot|level|(?:at )?room temperature|packed(?= light| dark))\b/gi;
+  /,? ?\b(?:softened|melted|chilled|level|(?:hot|cold|(?:luke)?warm)(?= water| milk| butter| unsalted)|(?:at )?room temperature|packed(?= light| dark))\b/gi;
 const ARROW_PATTERN = /[-=]*>|[=→➔➡]/g;
 /** The second quantity in "350°F (175°C)". */
 const EQUIVALENT_PATTERN = /\(\d[^()]*\)/g;
+/** "kg to lb 80", but not the unfinished "cm in 5". */
+const TRAILING_NUMBER_PATTERN = /^(?!an? )(\D+)(?<!\b(?:in|is|to|are)) (-?\d[\d.,]*)$/i;
 
 export function normalizeQuery(query: string): NormalizedQuery {
   const plainQuery = normalizeCharacters(query);
@@ -29,10 +33,10 @@ export function normalizeQuery(query: string): NormalizedQuery {
     .replace(ARROW_PATTERN, ' to ')
     .replace(/ +/g, ' ')
     .trim();
-  const { remainingText, ingredientId } = extractIngredient(essentialText);
+  const { remainingText, ...ingredient } = extractIngredient(essentialText);
   return {
-    text: replaceNumberWords(remainingText),
-    ingredientId,
-    isTargetFirst: /^how many\b/i.test(plainQuery),
+    text: replaceNumberWords(remainingText).replace(TRAILING_NUMBER_PATTERN, '$2 $1'),
+    ...ingredient,
+    isTargetFirst: /^how many [a-z]/i.test(plainQuery),
   };
 }

@@ -44,7 +44,17 @@ function getImpliedUnitId(previousUnitId: UnitId, numberText: string): UnitId | 
   return isCentimeterCount ? 'centimeter' : SUBUNIT_IDS[previousUnitId];
 }
 
-/** Returns no terms unless each is valid and has a smaller unit than the one before it. */
+/** A smaller unit of another system is a target: `5'4 cm` is not 5 ft plus 4 cm. */
+function isSubunit(unitId: UnitId, largerUnitId: UnitId): boolean {
+  const unit = getUnit(unitId);
+  const largerUnit = getUnit(largerUnitId);
+  return (
+    unit.factor < largerUnit.factor &&
+    (unit.system === 'metric') === (largerUnit.system === 'metric')
+  );
+}
+
+/** Returns no terms unless each is valid and is in a subunit of the one before it. */
 function parseTerms(termTexts: readonly TermText[], options: ParseOptions): Term[] {
   const terms: Term[] = [];
   for (const { numberText, unitName } of termTexts) {
@@ -57,9 +67,10 @@ function parseTerms(termTexts: readonly TermText[], options: ParseOptions): Term
       return [];
     }
     const fieldText = parseNumberText(numberText, options.decimalSeparator);
-    const isDescending =
-      previousUnitId === undefined || getUnit(unitId).factor < getUnit(previousUnitId).factor;
-    if (fieldText === null || !isDescending) {
+    if (
+      fieldText === null ||
+      (previousUnitId !== undefined && !isSubunit(unitId, previousUnitId))
+    ) {
       return [];
     }
     terms.push({ fieldText, unitId });

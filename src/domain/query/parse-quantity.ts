@@ -14,7 +14,7 @@ import { parseCompoundQuantity } from './parse-compound-quantity';
 import { NUMBER_SOURCE, parseNumberText } from './parse-number-text';
 import type { ParsedQuantity, ParseOptions } from './parsed-quantity';
 import { MILLILITER_MULTIPLES } from './unit-aliases';
-import { createUnitKey } from './unit-key';
+import { getUnitKey } from './unit-key';
 
 const QUANTITY_PATTERN = new RegExp(String.raw`^[≈~]? ?([-+]?) ?((${NUMBER_SOURCE})(.*))$`);
 /** In "5ft.11in" and "5ft,11in", the mark ends the unit and is no decimal separator. */
@@ -42,7 +42,7 @@ function parseSimpleQuantity(
   if (fieldText === null) {
     return [];
   }
-  const multiple = MILLILITER_MULTIPLES.get(createUnitKey(unitName));
+  const multiple = MILLILITER_MULTIPLES.get(getUnitKey(unitName));
   if (multiple !== undefined) {
     const fieldTexts = createInputFieldTexts(
       parseFieldText(fieldText) * multiple,

@@ -47,6 +47,13 @@ export function replaceNumberWords(text: string): string {
         (_, digit: string | undefined, word: string) =>
           `${digit ?? 1}e${EXPONENTS[word.toLowerCase()]}`,
       )
+      // "2e2 and 50", from "two hundred and fifty"
+      .replace(
+        /\b(\d)e2 (?:and )?(\d\d?)\b(?![./])/g,
+        (_, hundreds: string, rest: string) => hundreds + rest.padStart(2, '0'),
+      )
+      // "30k feet", but not "5k in miles"
+      .replace(/(\d)k (?!(?:to|in|into|as|is)\b)(?=[a-z]{2})/g, '$1e3 ')
       .replace(
         FRACTION_PATTERN,
         (_, count: string | undefined, word: string) =>

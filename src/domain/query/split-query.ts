@@ -1,3 +1,4 @@
+import { isTargetName } from './find-target-unit-ids';
 import type { NormalizedQuery } from './normalize-query';
 
 /** `targetText` is empty where the query names no target. */
@@ -14,12 +15,15 @@ export const CONNECTING_WORDS = [
   'equals',
   'make',
   'makes',
-  'from',
 ];
 
-const LEADING_VERB_PATTERN = /^(?:is|are|from) /i;
+/** In words, the most likely first: "to", "are in", or none. */
+const CONNECTOR_LENGTHS = [1, 2, 0];
+/** More than any valid query has. It bounds the number of splits. */
+const MAX_WORD_COUNT = 16;
+const LEADING_VERB_PATTERN = /^(?:is|are) /i;
 const ARTICLE_PATTERN = /^an? /i;
-const NUMBER_START_PATTERN = /^[-+]? ?[.,]?\d/;
+const QUANTITY_START_PATTERN = /^(?:[-+]? ?[.,]?\d|an? )/i;
 /** The digits in "m2" and "L/100 km". */
 const UNIT_DIGITS_PATTERN = /[a-z^][23]$|(?:[a-z] ?\/ ?|per )100/i;
 
@@ -37,7 +41,7 @@ function addImpliedNumber(sourceText: string): string {
 }
 
 function isPossibleTarget(targetText: string): boolean {
-  return !NUMBER_START_PATTERN.test(targetText) && !ARTICLE_PATTERN.test(targetText);
+  return !QUANTITY_START_PATTERN.test(targetText) && isTargetName(targetText);
 }
 
 /** Each way to cut `queryWords` in two around `connectorLength` connecting words. */
@@ -64,17 +68,18 @@ export function splitQuery({ text, isTargetFirst }: NormalizedQuery): QuerySplit
   const connectedText = isTargetFirst ? text.replace(/^(\S+) per (\S+)$/i, '$1 in $2') : text;
   const questionText = connectedText.replace(LEADING_VERB_PATTERN, '');
   const queryWords = questionText.split(' ');
-  const splits = [1, 2, 0]
-    .flatMap((connectorLength) => listCuts(queryWords, connectorLength))
-    .flatMap(([leftText, rightText]) => {
-      const forwardSplit = { sourceText: leftText, targetText: rightText };
-      const reversedSplit = { sourceText: rightText, targetText: leftText };
-      if (isTargetFirst || !isPossibleTarget(rightText)) {
-        return [reversedSplit, forwardSplit];
-      }
-      return [forwardSplit];
-    });
-  return [{ sourceText: questionText, targetText: '' }, ...splits]
-    .filter(({ targetText }) => isPossibleTarget(targetText))
-    .map((split) => ({ ...split, sourceText: addImpliedNumber(split.sourceText) }));
+  if (queryWords.length > MAX_WORD_COUNT) {
+    return [];
+  }
+  const splits = CONNECTOR_LENGTHS.flatMap((length) => listCuts(queryWords, length))
+    .map(([leftText, rightText]) =>
+      QUANTITY_START_PATTERN.test(rightText) || (isTargetFirst && rightText !== '')
+        ? { sourceText: rightText, targetText: leftText }
+        : { sourceText: leftText, targetText: rightText },
+    )
+    .filter(({ targetText }) => targetText === '' || isPossibleTarget(targetText));
+  return [{ sourceText: questionText, targetText: '' }, ...splits].map((split) => ({
+    ...split,
+    sourceText: addImpliedNumber(split.sourceText),
+  }));
 }

@@ -29,6 +29,8 @@ export const UNIT_ALIASES: UnitAliases = {
   cuft: ['cubic-foot'],
   tsp: ['us-teaspoon', 'metric-teaspoon'],
   tbsp: ['us-tablespoon', 'metric-tablespoon'],
+  'UK tsp': ['metric-teaspoon'],
+  'UK tbsp': ['metric-tablespoon'],
   cup: ['us-cup', 'metric-cup'],
   'fluid ounce': ['us-fluid-ounce', 'uk-fluid-ounce'],
   'US oz': ['us-fluid-ounce', 'ounce'],
@@ -82,7 +84,6 @@ export const UNIT_ALIASES: UnitAliases = {
 
   cal: ['calorie', 'kilocalorie'],
   calorie: ['kilocalorie', 'calorie'],
-  'kW h': ['kilowatt-hour'],
 
   mbar: ['hectopascal'],
   millibar: ['hectopascal'],

@@ -57,12 +57,27 @@ function getCanonicalWord(word: string): string {
   return CANONICAL_WORDS.get(word) ?? CANONICAL_WORDS.get(singular) ?? singular;
 }
 
-/** Gives all spellings of a unit one key: "Square feet", "sq. ft." and "ft^2" are "sq ft". */
-export function createUnitKey(unitName: string): string {
+function computeUnitKey(unitName: string): string {
   const typedWords = unitName.toLowerCase().replaceAll('.', '').match(WORD_PATTERN) ?? [];
   const keyWords = typedWords.filter((word) => !IGNORED_WORDS.includes(word)).map(getCanonicalWord);
   return [
     ...keyWords.filter((word) => QUALIFIERS.includes(word)),
     ...keyWords.filter((word) => !QUALIFIERS.includes(word)),
   ].join(' ');
+}
+
+const MAX_CACHE_SIZE = 1000;
+const keysByUnitName = new Map<string, string>();
+
+/**
+ * Gives all spellings of a unit one key: "Square feet", "sq. ft." and "ft^2" are "sq ft".
+ * Cached, since the splits of one query look up the same names many times.
+ */
+export function getUnitKey(unitName: string): string {
+  if (keysByUnitName.size >= MAX_CACHE_SIZE) {
+    keysByUnitName.clear();
+  }
+  const key = keysByUnitName.get(unitName) ?? computeUnitKey(unitName);
+  keysByUnitName.set(unitName, key);
+  return key;
 }

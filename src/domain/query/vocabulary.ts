@@ -1,9 +1,10 @@
 import { UNITS } from '../units/units';
 import { INGREDIENT_NAMES } from './extract-ingredient';
 import { TARGET_NAMES } from './find-target-unit-ids';
+import { getUnitIndex } from './find-unit-ids';
 import { CONNECTING_WORDS } from './split-query';
 import { UNIT_ALIASES } from './unit-aliases';
-import { createUnitKey } from './unit-key';
+import { getUnitKey } from './unit-key';
 
 type Vocabulary = {
   /** Lower-case names of units and ingredients, and connecting words. Shortest first. */
@@ -30,7 +31,7 @@ function createVocabulary(): Vocabulary {
     phrases: [...new Set([...unitPhrases, ...INGREDIENT_NAMES])].sort(
       (first, second) => first.length - second.length,
     ),
-    wordKeys: new Set([...unitWords].map(createUnitKey)),
+    wordKeys: new Set([...unitWords].map(getUnitKey)),
   };
 }
 
@@ -42,9 +43,15 @@ function getVocabulary(): Vocabulary {
   return vocabulary;
 }
 
+/** Builds the lookup tables ahead of the first keystroke. */
+export function preloadVocabulary(): void {
+  getUnitIndex();
+  getVocabulary();
+}
+
 /** True for a connecting word, and for any word in the name of a unit. */
 export function isKnownWord(word: string): boolean {
-  return getVocabulary().wordKeys.has(createUnitKey(word));
+  return getVocabulary().wordKeys.has(getUnitKey(word));
 }
 
 /** The phrases that continue `prefix`, shortest first. */

@@ -36,8 +36,8 @@ export function describeQueryError(
       const { name } = getCategory(error.fromCategoryId);
       const targetName = getCategory(error.toCategoryId).name.toLowerCase();
       return {
-        title: 'Those units don’t match',
-        message: `${name} can’t be converted to ${targetName}. Change one of the units.`,
+        title: 'Units don’t match',
+        message: `${name} can’t be converted to ${targetName}. Change a unit.`,
       };
     }
     case 'below-absolute-zero':

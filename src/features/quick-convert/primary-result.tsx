@@ -39,23 +39,25 @@ export function PrimaryResult({ match, assumedName }: PrimaryResultProps): React
 
   return (
     <Surface style={[styles.card, spacing]}>
-      <View accessible role="summary" aria-label={spokenText} style={styles.summary}>
-        <View style={styles.texts}>
-          <Text color="textMuted">
-            {result.sourceText}
-            {result.to.isApproximate ? '' : ' ='}
-          </Text>
-          <QuantityText
-            quantity={result.to}
-            fontSize={valueFontSize}
-            maxWidth={contentWidth - illustrationSize}
-            color={categoryId}
-          />
-          <Text variant="caption" color={assumption === null ? 'textMuted' : 'accent'}>
-            {assumption ?? `${name} to ${lowercaseUnitName(getUnit(match.toUnitId).name)}`}
-          </Text>
+      <View accessible role="summary" aria-label={spokenText}>
+        <View style={styles.summary}>
+          <View style={styles.texts}>
+            <Text color="textMuted">
+              {result.sourceText}
+              {result.to.isApproximate ? '' : ' ='}
+            </Text>
+            <QuantityText
+              quantity={result.to}
+              fontSize={valueFontSize}
+              maxWidth={contentWidth - illustrationSize}
+              color={categoryId}
+            />
+          </View>
+          <CategoryIllustration categoryId={categoryId} size={illustrationSize} />
         </View>
-        <CategoryIllustration categoryId={categoryId} size={illustrationSize} />
+        <Text variant="caption" color={assumption === null ? 'textMuted' : 'accent'}>
+          {assumption ?? `${name} to ${lowercaseUnitName(getUnit(match.toUnitId).name)}`}
+        </Text>
       </View>
       <View style={styles.actions}>
         <ResultButton

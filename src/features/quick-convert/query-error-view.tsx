@@ -53,7 +53,7 @@ function getSuggestionGroup(
 function ErrorIllustration({ reason }: Pick<QueryError, 'reason'>): ReactElement {
   const categoryId = ILLUSTRATED_CATEGORY_IDS[reason];
   return categoryId === undefined ? (
-    <NoMatchIllustration width={84} />
+    <NoMatchIllustration width={76} />
   ) : (
     <CategoryIllustration categoryId={categoryId} size={60} />
   );

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -9,17 +9,22 @@ import { SearchField } from '@/components/search-field';
 import { SheetScreen } from '@/components/sheet/sheet-screen';
 import { useBottomInset } from '@/components/use-window-layout';
 import { MAX_QUERY_LENGTH } from '@/domain/query/match-query';
+import { preloadVocabulary } from '@/domain/query/vocabulary';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { SCREEN_MARGIN } from '@/theme/metrics';
 
 import { EmptyQuery } from './empty-query';
 import { QueryResults } from './query-results';
 
+/** Above this, the placeholder is cut off on a 320-point screen. */
+const MAX_FIELD_FONT_SCALE = 1.7;
+
 export function QuickConvertScreen(): ReactElement {
   const { closeScreen } = useScreenNavigation();
   const bottomInset = useBottomInset();
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [query, setQuery] = useState('');
+  useEffect(preloadVocabulary, []);
 
   function changeQuery(nextQuery: string): void {
     setQuery(nextQuery);
@@ -34,6 +39,7 @@ export function QuickConvertScreen(): ReactElement {
           value={query}
           onChangeText={changeQuery}
           maxLength={MAX_QUERY_LENGTH}
+          maxFontSizeMultiplier={MAX_FIELD_FONT_SCALE}
           autoFocus
           autoComplete="off"
           spellCheck={false}

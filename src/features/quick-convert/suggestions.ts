@@ -44,11 +44,10 @@ export function listExamples(decimalSeparator: string): Suggestion[] {
     [`5'11" in cm`, 'length'],
     ['350f', 'temperature'],
     ['12st 8', 'weight'],
-    ['1 1/2 cups flour to g', 'volume'],
     ['70 mph', 'speed'],
+    ['1 1/2 cups flour to g', 'volume'],
     ['5:30/km', 'speed'],
     [`2${decimalSeparator}4 bar`, 'pressure'],
-    ['500 sq ft', 'area'],
   ];
   return examples.map(([query, color]) => ({ label: query, query, color }));
 }
