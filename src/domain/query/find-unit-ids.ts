@@ -25,6 +25,8 @@ const METRIC_KITCHEN_UNIT_IDS: readonly UnitId[] = [
   'metric-teaspoon',
 ];
 const NON_METRIC_REGION_CODES = ['US', 'GB'];
+/** A 2 or 3 is a power only directly after a unit, yet "2 ft" and "ft 2" have the key of "ft2". */
+const DETACHED_POWER_PATTERN = /(?:^|[^a-z.^\d])[23²³]|^\^/i;
 
 function indexAliases(aliases: UnitAliases): UnitIndex {
   return new Map(Object.entries(aliases).map(([name, unitIds]) => [getUnitKey(name), unitIds]));
@@ -80,8 +82,7 @@ export function findUnitIds(
   unitName: string,
   { regionCode, categoryIds }: UnitLookupOptions,
 ): UnitId[] {
-  // The key of "2 ft" would be that of "ft2", and the key of "ft 2" too.
-  if (/(?:^|[^a-z^\d])[23]/i.test(unitName)) {
+  if (DETACHED_POWER_PATTERN.test(unitName)) {
     return [];
   }
   const key = getUnitKey(unitName);

@@ -6,6 +6,7 @@ test.each([
   ['5 kilog', 'kilogram'],
   ['180 cm to f', 'ft'],
   ['80 kg to sto', 'stone'],
+  ['1 cup b', 'butter'],
   ['12 flu', 'fluid ounce'],
   ['1 cup brown ', 'brown sugar'],
   ['1 cup self-rai', 'self raising flour'],

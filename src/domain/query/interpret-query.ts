@@ -1,7 +1,7 @@
+import { completeQuery } from './complete-query';
 import { diagnoseQuery, type QueryError } from './diagnose-query';
 import { matchQuery, type QueryLocale, type QueryMatch } from './match-query';
 import { CONNECTING_WORDS } from './split-query';
-import { listPhraseCompletions } from './vocabulary';
 
 type QueryInterpretation =
   | {
@@ -12,28 +12,8 @@ type QueryInterpretation =
     }
   | { status: 'error'; error: QueryError };
 
-type Completion = { phrase: string; completedQuery: string };
-
-/** The last three words, the last two and the last one. */
-const ENDING_PATTERNS = [/(?:[a-z]+[ -]){2}[a-z]*$/i, /[a-z]+[ /-][a-z]*$/i, /[a-z]+$/i];
 /** Whole symbols of units that the app lacks: "kW" is not an unfinished "kWh". */
 const UNSUPPORTED_SYMBOL_PATTERN = /(?:^|[^a-z])(?:k?w|nm?|therm|(?:kilo)?watt) ?$/i;
-/** Bounds the work for one keystroke. */
-const MAX_COMPLETION_COUNT = 5;
-
-function listCompletions(query: string): Completion[] {
-  return ENDING_PATTERNS.flatMap((pattern) => {
-    const match = pattern.exec(query);
-    if (match === null) {
-      return [];
-    }
-    const textBefore = query.slice(0, match.index);
-    return listPhraseCompletions(match[0].replaceAll('-', ' ')).map((phrase) => ({
-      phrase,
-      completedQuery: textBefore + phrase,
-    }));
-  }).slice(0, MAX_COMPLETION_COUNT);
-}
 
 /** "180 cm to f" is a prefix of "180 cm to ft", while "5 kg to km" is finished. */
 function canBeUnfinished(query: string, { reason }: QueryError): boolean {
@@ -52,13 +32,10 @@ export function interpretQuery(query: string, locale: QueryLocale): QueryInterpr
     return { status: 'matched', matches, assumedName: null };
   }
   const error = diagnoseQuery(query, locale);
-  const completions = canBeUnfinished(query, error) ? listCompletions(query) : [];
-  for (const { phrase, completedQuery } of completions) {
-    const completedMatches = matchQuery(completedQuery, locale);
-    if (completedMatches.length > 0) {
-      const assumedName = CONNECTING_WORDS.includes(phrase) ? null : phrase;
-      return { status: 'matched', matches: completedMatches, assumedName };
-    }
+  const completion = canBeUnfinished(query, error) ? completeQuery(query, locale) : null;
+  if (completion === null) {
+    return { status: 'error', error };
   }
-  return { status: 'error', error };
+  const assumedName = CONNECTING_WORDS.includes(completion.phrase) ? null : completion.phrase;
+  return { status: 'matched', matches: completion.matches, assumedName };
 }

@@ -137,6 +137,7 @@ test.each([
   '2-3 cups',
   '5 2 ft',
   '10² m',
+  '10^2 m',
   '5 ft - 3 in',
   '5 kg + 3 kg',
   '3 in 5 ft',
