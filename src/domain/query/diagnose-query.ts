@@ -6,7 +6,7 @@ import { findUnitIds } from './find-unit-ids';
 import { findLimitViolation, type LimitViolation } from './input-limits';
 import { listCandidateMatches, type QueryLocale } from './match-query';
 import { normalizeQuery } from './normalize-query';
-import { NUMBER_SOURCE, parseNumberText } from './parse-number-text';
+import { NUMBER_PATTERN, parseNumberText } from './parse-number-text';
 import { parseQuantity } from './parse-quantity';
 import { splitQuery, type QuerySplit } from './split-query';
 import { isKnownWord } from './vocabulary';
@@ -19,7 +19,6 @@ export type QueryError =
   | { reason: 'unknown-word'; word: string }
   | { reason: 'category-mismatch'; fromCategoryId: CategoryId; toCategoryId: CategoryId };
 
-const NUMBER_PATTERN = new RegExp(NUMBER_SOURCE, 'g');
 /** Letters of any script: all but ASCII digits and punctuation, and the symbols of units. */
 const WORD_PATTERN = /[^ -@[-`{-~°²³′]+/g;
 /** A number, finished or not, with at most a target: "1 1/", "5 to cm", "cm in 5". */
@@ -32,8 +31,8 @@ function joinIngredientText(word: string, ingredientText: string, query: string)
 }
 
 function hasOversizedNumber(text: string, decimalSeparator: string): boolean {
-  return [...text.matchAll(NUMBER_PATTERN)].some(
-    ([numberText]) =>
+  return (text.match(NUMBER_PATTERN) ?? []).some(
+    (numberText) =>
       parseFieldText(parseNumberText(numberText, decimalSeparator) ?? '') > MAX_INPUT_MAGNITUDE,
   );
 }

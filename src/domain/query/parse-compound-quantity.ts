@@ -4,13 +4,12 @@ import { convertValue } from '../units/convert-value';
 import { createInputFieldTexts, parseFieldText } from '../units/field-texts';
 import { getUnit, type UnitId } from '../units/units';
 import { findUnitIds } from './find-unit-ids';
-import { NUMBER_SOURCE, parseNumberText } from './parse-number-text';
+import { NUMBER_PATTERN, parseNumberText } from './parse-number-text';
 import type { ParseOptions } from './parsed-quantity';
 
 type TermText = { numberText: string; unitName: string };
 type Term = { fieldText: string; unitId: UnitId };
 
-const TERM_PATTERN = new RegExp(String.raw`(${NUMBER_SOURCE})(\D*?)(?=[.,]?\d|$)`, 'g');
 /** "5 ft - 3 in" may be a subtraction, while `5' - 3"` is how a drawing gives one length. */
 const SUBTRACTION_PATTERN = /[^'′] -/;
 
@@ -37,6 +36,12 @@ const SUBUNIT_IDS: Partial<Record<UnitId, UnitId>> = {
   hour: 'minute',
   minute: 'second',
 };
+
+function splitTerms(text: string): TermText[] {
+  const [, ...unitNames] = text.replace(NUMBER_PATTERN, '\n').split('\n');
+  const numberTexts = text.match(NUMBER_PATTERN) ?? [];
+  return numberTexts.map((numberText, index) => ({ numberText, unitName: unitNames[index] ?? '' }));
+}
 
 /** The unit of a last number that has none: inches in "5ft11", and centimeters in "1m80". */
 function getImpliedUnitId(previousUnitId: UnitId, numberText: string): UnitId | undefined {
@@ -98,10 +103,7 @@ function combineTerms(terms: readonly Term[], lastUnitId: UnitId): QuantityInput
 
 /** Reads two or more terms: `5'11"`, "12st 8", "1 cup + 2 tbsp". `text` starts with a number. */
 export function parseCompoundQuantity(text: string, options: ParseOptions): QuantityInput[] {
-  const termTexts = [...text.matchAll(TERM_PATTERN)].map(([, numberText = '', unitName = '']) => ({
-    numberText,
-    unitName,
-  }));
+  const termTexts = splitTerms(text);
   if (termTexts.length < 2 || SUBTRACTION_PATTERN.test(text)) {
     return [];
   }

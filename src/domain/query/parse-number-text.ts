@@ -8,6 +8,9 @@ const FRACTION = String.raw`\d+ ?/ ?\d+`;
 /** Source of a pattern, with no capturing group, for one unsigned number in normalized text. */
 export const NUMBER_SOURCE = String.raw`(?:${DECIMAL}(?: |- ?)${FRACTION}|${FRACTION}|${DECIMAL}(?:[eE][-+]?\d{1,3}(?!\d))?)`;
 
+/** Finds every number in normalized text. */
+export const NUMBER_PATTERN = new RegExp(NUMBER_SOURCE, 'g');
+
 const FRACTION_PARTS_PATTERN = /^(?:(.*\d)[ -]+)?(\d+) ?\/ ?(\d+)$/;
 /** "1,234,567", or "12,34,567" as in India. */
 const THOUSANDS_PATTERN = /^[1-9]\d{0,2}([.,])(?:\d{2,3}\1)*\d{3}$/;
