@@ -22,7 +22,7 @@ export type QueryError =
 /** Letters of any script: all but ASCII digits and punctuation, and the symbols of units. */
 const WORD_PATTERN = /[^ -@[-`{-~°²³′]+/g;
 /** A number, finished or not, with at most a target: "1 1/", "5 to cm", "cm in 5". */
-const MISSING_UNIT_PATTERN = /(?:^|^\D+ i[ns] )[-\d.,:/ ]+(?:$|to\b)/i;
+const MISSING_UNIT_PATTERN = /(?:^|^\D+ i[ns] )[-\d.,:/ ]+(?:$|to\b(?! \d))/i;
 
 /** In "1 cup rice flour", the unknown name is "rice flour" and not "flour". */
 function joinIngredientText(word: string, ingredientText: string, query: string): string {

@@ -37,6 +37,7 @@ test.each([
   ['1e-999 m', 'too-small'],
   ['3.141592653589793 rad', 'too-many-digits'],
   ['2-3 cups', 'syntax'],
+  ['5 to 10 kg', 'syntax'],
   ['1/0 cup', 'syntax'],
 ])('explains %j as %s', (query, reason) => {
   expect(interpretQuery(query, UK)).toEqual({ status: 'error', error: { reason } });

@@ -9,7 +9,7 @@ import type { ParsedQuantity } from './parsed-quantity';
 
 /** Regions where people give their weight in stones. */
 const STONE_REGION_CODES = ['GB', 'IE', 'IM', 'JE', 'GG'];
-/** A region that prefers the matching target: minutes per mile for mph, metric spoons for a metric cup. */
+/** For each unit, a region that prefers its matching targets, such as minutes per mile for mph. */
 const IMPLIED_REGION_CODES: Partial<Record<UnitId, string>> = {
   'mile-per-hour': 'US',
   'kilometer-per-hour': 'NZ',

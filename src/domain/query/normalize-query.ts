@@ -19,6 +19,7 @@ const FILLER_PATTERN =
 const PREPARATION_PATTERN =
   /,? ?\b(?:softened|melted|chilled|level|(?:hot|cold|(?:luke)?warm)(?= water| milk| butter| unsalted)|(?:at )?room temperature|packed(?= light| dark))\b/gi;
 const ARROW_PATTERN = /[-=]*>|[=→➔➡]/g;
+const PARENTHESIZED_PATTERN = /^\(([^()]*)\)$/;
 /** The second quantity in "350°F (175°C)". */
 const EQUIVALENT_PATTERN = /\(\d[^()]*\)/g;
 /** "kg to lb 80", but not the unfinished "cm in 5". */
@@ -27,6 +28,7 @@ const TRAILING_NUMBER_PATTERN = /^(?!an? )(\D+)(?<!\b(?:in|is|to|are)) (-?\d[\d.
 export function normalizeQuery(query: string): NormalizedQuery {
   const plainQuery = normalizeCharacters(query);
   const essentialText = plainQuery
+    .replace(PARENTHESIZED_PATTERN, '$1')
     .replace(EQUIVALENT_PATTERN, ' ')
     .replace(FILLER_PATTERN, ' ')
     .replace(PREPARATION_PATTERN, ' ')

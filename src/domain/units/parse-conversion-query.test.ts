@@ -23,6 +23,7 @@ describe('the best match', () => {
     ['-459.67 f to k', -459.67, 'fahrenheit', 'kelvin'],
     ['350 degrees to celsius', 350, 'fahrenheit', 'celsius'],
     ['350°F (175°C)', 350, 'fahrenheit', 'celsius'],
+    ['(175°C)', 175, 'celsius', 'fahrenheit'],
     ['5 in in cm', 5, 'inch', 'centimeter'],
     ['5 in cm', 5, 'inch', 'centimeter'],
     ['10 cm in in', 10, 'centimeter', 'inch'],
