@@ -1,3 +1,5 @@
+import '@testing/jest/mock-scrollable-node';
+
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
