@@ -1,17 +1,12 @@
-import '@testing/jest/mock-scrollable-node';
-
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { advanceTime } from '@testing/advance-time';
 import { buildConverterCard, buildState } from '@testing/builders';
+import { doublePressButton, pressButton } from '@testing/dashboard-screen';
 import { createFakeLocale, createFakeServices } from '@testing/fake-services';
 import { restartApp } from '@testing/render-app';
 import { readStoredState, renderAppWithState } from '@testing/stored-state';
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(screen.getByRole('button', { name }));
-}
 
 async function openQuickConvert({ state = buildState(), services = createFakeServices() } = {}) {
   await renderAppWithState(state, { services });
@@ -179,12 +174,8 @@ describe('a result', () => {
   test('becomes one card on a double tap', async () => {
     const services = await openQuickConvert();
     enterQuery('70 mph');
-    const button = screen.getByRole('button', { name: 'Add 60.83 knots as a card' });
 
-    act(() => {
-      fireEvent.press(button);
-      fireEvent.press(button);
-    });
+    await doublePressButton('Add 60.83 knots as a card');
     await advanceTime(300);
 
     expect((await readStoredState(services)).cards).toMatchObject([{ toUnitId: 'knot' }]);
