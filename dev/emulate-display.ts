@@ -1,7 +1,10 @@
-import type { ReactNode } from 'react';
+import { createContext, createElement, use, type ReactNode } from 'react';
 import { Dimensions, StyleSheet, Text, TextInput, type TextProps } from 'react-native';
 
 type ForwardRefComponent = { render: (props: TextProps, ref: unknown) => ReactNode };
+
+/** Nested text inherits `allowFontScaling` on a phone. */
+const FontScalingContext = createContext(true);
 
 /** Makes `useWindowDimensions` report `fontScale` and the app's area in place of the browser's. */
 export function emulateWindowDimensions(fontScale: number): void {
@@ -37,6 +40,13 @@ export function emulateFontScale(fontScale: number): void {
   }
   for (const component of [Text, TextInput] as unknown as ForwardRefComponent[]) {
     const renderUnscaled = component.render;
-    component.render = (props, ref) => renderUnscaled(scaleTextProps(props, fontScale), ref);
+    component.render = function ScaledText(props, ref) {
+      const allowFontScaling = props.allowFontScaling ?? use(FontScalingContext);
+      const element = renderUnscaled(
+        scaleTextProps({ ...props, allowFontScaling }, fontScale),
+        ref,
+      );
+      return createElement(FontScalingContext, { value: allowFontScaling }, element);
+    };
   }
 }

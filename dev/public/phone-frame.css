@@ -84,3 +84,13 @@ textarea {
   background: var(--system-text-color);
   pointer-events: none;
 }
+
+/* Gesture Handler blocks all browser panning. On a phone, a vertical drag on the ruler scrolls. */
+[role='slider'] * {
+  touch-action: pan-y !important;
+}
+
+/* A Modal covers the status bar, for which a browser reports no inset. */
+[role='dialog'] [aria-modal='true'] {
+  margin-top: var(--status-bar-height);
+}

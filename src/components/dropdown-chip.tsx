@@ -29,6 +29,7 @@ export function DropdownChip({ label, value, color, onPress }: DropdownChipProps
           variant="bodyMedium"
           color={color}
           numberOfLines={1}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE}
           style={styles.value}
         >

@@ -4,11 +4,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_MARGIN } from '@/theme/metrics';
 
 const SHORT_WINDOW_HEIGHT = 740;
+const LARGE_FONT_SCALE = 1.4;
 const MIN_BOTTOM_INSET = 12;
 
 /** True on phones where a screen with a keypad needs its compact layout. */
 export function useIsShortWindow(): boolean {
   return useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+}
+
+/** True when the user's text size calls for one column. */
+export function useIsLargeText(): boolean {
+  return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
 }
 
 /** The width between the screen margins. */

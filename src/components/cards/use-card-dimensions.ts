@@ -5,7 +5,7 @@ import { CARD_PADDING, GRID_GAP, GRID_ROW_HEIGHT } from '@/theme/metrics';
 import { MAX_FONT_SCALE } from '@/theme/text-styles';
 
 import { SURFACE_BORDER_WIDTH } from '../surface';
-import { useContentWidth } from '../use-window-layout';
+import { useContentWidth, useIsLargeText } from '../use-window-layout';
 
 type CardDimensions = {
   width: number;
@@ -16,14 +16,13 @@ type CardDimensions = {
   contentWidth: number;
 };
 
-const SINGLE_COLUMN_FONT_SCALE = 1.4;
 /** The part of a grid row that is text, and so grows with the user's text size. */
 const SCALABLE_ROW_HEIGHT = 56;
 
 export function useCardDimensions(size: CardSize): CardDimensions {
   const gridWidth = useContentWidth();
   const { fontScale } = useWindowDimensions();
-  const isHalfWidth = size === 'small' && fontScale < SINGLE_COLUMN_FONT_SCALE;
+  const isHalfWidth = !useIsLargeText() && size === 'small';
   // Rounded down, so that two cards never exceed the row by a fraction of a point and wrap.
   const width = Math.floor(isHalfWidth ? (gridWidth - GRID_GAP) / 2 : gridWidth);
   const extraScale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE) - 1;

@@ -11,6 +11,8 @@ import { Touchable } from '../touchable';
 type ListRowProps = AccessibilityProps & {
   title: string;
   titleColor?: ColorName;
+  /** Follows the title on its line. */
+  titleIcon?: ReactNode;
   subtitle?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -21,6 +23,7 @@ type ListRowProps = AccessibilityProps & {
 export function ListRow({
   title,
   titleColor,
+  titleIcon,
   subtitle,
   leading,
   trailing,
@@ -32,7 +35,12 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.texts}>
-        <Text color={titleColor}>{title}</Text>
+        <View style={styles.titleLine}>
+          <Text color={titleColor} style={styles.title}>
+            {title}
+          </Text>
+          {titleIcon}
+        </View>
         {subtitle !== undefined && (
           <Text variant="caption" color="textMuted">
             {subtitle}
@@ -69,5 +77,7 @@ const styles = StyleSheet.create({
     minHeight: 53,
     paddingHorizontal: CARD_PADDING,
   },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  title: { flexShrink: 1 },
   texts: { flex: 1, paddingVertical: 10 },
 });

@@ -1,19 +1,23 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 
-import { getSpokenText, type FormattedQuantity } from '@/domain/units/formatted-quantity';
+import {
+  getDisplayText,
+  getSpokenText,
+  type FormattedQuantity,
+} from '@/domain/units/formatted-quantity';
 import type { ColorName } from '@/theme/themes';
 
 import { Icon } from '../icon';
 import { ListRow } from '../list/list-row';
 import { QuantityText } from '../quantity/quantity-text';
 import { Text } from '../text';
-import { useContentWidth } from '../use-window-layout';
+import { useContentWidth, useIsLargeText } from '../use-window-layout';
 
 type PickerRowProps = {
   title: string;
   subtitle?: string;
-  /** Shown at the end of the row. */
+  /** Shown at the end of the row or, in large text, below the title. */
   detail: FormattedQuantity | string;
   isSelected: boolean;
   selectedColor: ColorName;
@@ -32,7 +36,16 @@ export function PickerRow({
 }: PickerRowProps): ReactElement {
   const detailWidth = useContentWidth() * DETAIL_WIDTH_RATIO;
   const color = isSelected ? selectedColor : 'text';
+  const isLargeText = useIsLargeText();
   const isPlainDetail = typeof detail === 'string';
+  const detailText = isPlainDetail ? detail : getDisplayText(detail);
+  const trailingDetail = isPlainDetail ? (
+    <Text variant="control" color="textMuted">
+      {detail}
+    </Text>
+  ) : (
+    <QuantityText quantity={detail} fontSize={19} maxWidth={detailWidth} color={color} />
+  );
   return (
     <ListRow
       role="radio"
@@ -41,18 +54,10 @@ export function PickerRow({
       aria-valuetext={isPlainDetail ? detail : getSpokenText(detail)}
       title={title}
       titleColor={color}
-      subtitle={subtitle}
+      titleIcon={isSelected && <Icon icon={Check} size={18} color={color} />}
+      subtitle={isLargeText ? detailText : subtitle}
+      trailing={!isLargeText && trailingDetail}
       onPress={onPress}
-      leading={isSelected && <Icon icon={Check} size={18} color={color} />}
-      trailing={
-        isPlainDetail ? (
-          <Text variant="control" color="textMuted">
-            {detail}
-          </Text>
-        ) : (
-          <QuantityText quantity={detail} fontSize={19} maxWidth={detailWidth} color={color} />
-        )
-      }
     />
   );
 }

@@ -56,7 +56,10 @@ export function ConverterPanel({
   };
   return (
     <Surface style={styles.fill}>
-      <Animated.View style={[styles.sides, { paddingVertical: panelPadding }, shakeStyle]}>
+      <Animated.View
+        testID="converter-values"
+        style={[styles.sides, { paddingVertical: panelPadding }, shakeStyle]}
+      >
         <Animated.View style={[styles.side, fromSideStyle]}>
           <ConverterSide {...sideProps} side="from" />
         </Animated.View>

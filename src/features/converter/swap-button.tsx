@@ -22,7 +22,11 @@ export const SwapButton = memo(function SwapButton({
 }: SwapButtonProps): ReactElement {
   return (
     <DimensionLine>
-      <Touchable aria-label="Swap units" onPress={onPress} style={styles.target}>
+      <Touchable
+        aria-label="Swap units"
+        onPress={onPress}
+        style={[styles.target, { marginVertical: (diameter - MIN_TOUCH_SIZE) / 2 }]}
+      >
         <BrassSurface contentStyle={{ width: diameter, height: diameter }}>
           <Animated.View style={rotationStyle}>
             <Icon icon={ArrowUpDown} size={diameter / 2} color="onAccent" />

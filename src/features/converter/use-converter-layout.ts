@@ -28,7 +28,7 @@ export function useConverterLayout(): ConverterLayout {
     keyHeight: scaleWithHeight(MIN_TOUCH_SIZE, 66),
     valueFontSize: scaleWithHeight(38, 56),
     sectionGap: scaleWithHeight(8, 18),
-    panelPadding: scaleWithHeight(2, 12),
+    panelPadding: scaleWithHeight(5, 12),
     swapDiameter: scaleWithHeight(32, 42),
   };
 }
