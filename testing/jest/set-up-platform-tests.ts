@@ -3,6 +3,8 @@ import { setUpTests } from 'react-native-reanimated';
 import { resetAppState } from '../app-state';
 import { setWindowDimensions } from '../window-dimensions';
 
+import './mock-scrollable-node';
+
 setUpTests();
 
 beforeEach(() => {

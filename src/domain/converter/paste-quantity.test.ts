@@ -19,6 +19,7 @@ test.each([
   ['1:52:08', 'hour-minute-second', 'second', 'hour-minute-second', ['1', '52', '8']],
   ['24:37', 'hour-minute-second', 'second', 'hour-minute-second', ['0', '24', '37']],
   [`5'11"`, 'meter', 'centimeter', 'foot-inch', ['5', '11']],
+  ['⅔ cup', 'us-cup', 'liter', 'us-cup', ['2/3']],
   ['2 pints', 'us-pint', 'liter', 'us-pint', ['2']],
 ])('pastes %j into %s', (text, fromUnitId, toUnitId, unitId, fieldTexts) => {
   expect(pasteText(text, fromUnitId, toUnitId).conversion).toMatchObject({

@@ -1,3 +1,4 @@
+import type { Conversion } from '../converter/conversion';
 import type { IngredientId } from '../ingredients/ingredients';
 import { getUnit, type UnitId } from '../units/units';
 import { findTargetUnitIds } from './find-target-unit-ids';
@@ -111,4 +112,11 @@ export function matchQuery(query: string, locale: QueryLocale): QueryMatch[] {
       source !== matches[index - 1]?.source && findLimitViolation(source) === null,
   );
   return [...bestMatches, ...matches.slice(1).filter(({ source }) => source === firstSource)];
+}
+
+/** Takes the field texts of `match`, so that 2/3 does not become 0.666667. */
+export function createMatchConversion({ source, toUnitId, ingredientId }: QueryMatch): Conversion {
+  const { unitId, fieldTexts } = source;
+  const { categoryId } = getUnit(unitId);
+  return { categoryId, fromUnitId: unitId, toUnitId, ingredientId, input: { unitId, fieldTexts } };
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { CategoryGrid } from '@/components/category-grid';
 import { SectionLabel } from '@/components/section-label';
+import { createDefaultConversion } from '@/domain/converter/conversion';
 import { useLocale } from '@/hooks/use-locale';
 
 import { SuggestionChips } from './suggestion-chips';
@@ -14,7 +15,7 @@ export function EmptyQuery({
 }: {
   onChangeQuery: (query: string) => void;
 }): ReactElement {
-  const { decimalSeparator } = useLocale();
+  const { decimalSeparator, regionCode } = useLocale();
   const openConverter = useOpenConverter();
   return (
     <>
@@ -25,7 +26,9 @@ export function EmptyQuery({
       />
       <View>
         <SectionLabel>Or open a converter</SectionLabel>
-        <CategoryGrid onSelect={(categoryId) => openConverter({ categoryId })} />
+        <CategoryGrid
+          onSelect={(categoryId) => openConverter(createDefaultConversion(categoryId, regionCode))}
+        />
       </View>
     </>
   );

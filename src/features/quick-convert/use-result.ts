@@ -3,7 +3,7 @@ import type { Conversion } from '@/domain/converter/conversion';
 import { formatInUnit } from '@/domain/converter/format-conversion';
 import { CARD_LIMIT_MESSAGE } from '@/domain/dashboards/card';
 import { getIngredientName } from '@/domain/ingredients/ingredients';
-import type { QueryMatch } from '@/domain/query/match-query';
+import { createMatchConversion, type QueryMatch } from '@/domain/query/match-query';
 import {
   getDisplayText,
   getSpokenText,
@@ -35,13 +35,6 @@ type Result = {
   openInConverter: () => void;
   addAsCard: () => void;
 };
-
-/** Takes the field texts of `match`, so that 2/3 does not become 0.666667. */
-function createMatchConversion({ source, toUnitId, ingredientId }: QueryMatch): Conversion {
-  const { unitId, fieldTexts } = source;
-  const { categoryId } = getUnit(unitId);
-  return { categoryId, fromUnitId: unitId, toUnitId, ingredientId, input: { unitId, fieldTexts } };
-}
 
 function useAddAsCard(conversion: Conversion): () => void {
   const dispatch = useAppDispatch();
@@ -84,13 +77,7 @@ export function useResult(match: QueryMatch): Result {
     spokenText: `${getSpokenText(from)}${ingredientSuffix} is ${getSpokenText(to)}`,
     canCopy: to.fieldTexts.length > 0,
     copyValue: () => void copyQuantity(to).then(showToast),
-    openInConverter: () =>
-      openConverter({
-        value: String(source.value),
-        fromUnitId: source.unitId,
-        toUnitId,
-        ...(ingredientId !== null && { ingredientId }),
-      }),
+    openInConverter: () => openConverter(conversion),
     addAsCard: useAddAsCard(conversion),
   };
 }
