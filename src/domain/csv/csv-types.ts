@@ -37,6 +37,7 @@ export type RowGroup = { name: string; rowCount: number };
 export type CsvLayout = {
   columns: { header: string; exampleText: string }[];
   columnIndexes: ColumnIndexes;
+  hasTimeInDateColumn: boolean;
   /** Empty unless there are at least two. */
   groups: RowGroup[];
 };

@@ -1,29 +1,14 @@
 import { MAX_READING_COUNT } from '../trackers/reading';
-import type { ColumnIndexes, CsvLayout, CsvOptions, CsvResult, SkippedRow } from './csv-types';
+import type { CsvOptions, CsvResult, SkippedRow } from './csv-types';
 import { readTable } from './read-table';
+import { describeLayout } from './table/describe-layout';
 import { getCell } from './table/parse-csv-rows';
 import { parseCsvTables } from './table/parse-csv-tables';
-import { listRowGroups } from './table/row-groups';
 import { selectColumns } from './table/select-columns';
 import type { CsvTable } from './table/split-tables';
 
 /** Bounds the work on a huge file. It is above the limit on readings, since rows can be skipped. */
 const MAX_VALUE_COUNT = 2 * MAX_READING_COUNT;
-const MAX_EXAMPLE_LENGTH = 40;
-
-function describeLayout(table: CsvTable, columnIndexes: ColumnIndexes): CsvLayout {
-  const columns = table.headers.map((header, columnIndex) => {
-    const cell = table.rows.find(({ cells }) => cells[columnIndex])?.cells[columnIndex] ?? '';
-    const isLong = cell.length > MAX_EXAMPLE_LENGTH;
-    return { header, exampleText: isLong ? `${cell.slice(0, MAX_EXAMPLE_LENGTH)}…` : cell };
-  });
-  const lastUsedIndex = columns.findLastIndex(({ header, exampleText }) => header || exampleText);
-  return {
-    columns: columns.slice(0, lastUsedIndex + 1),
-    columnIndexes,
-    groups: listRowGroups(table, columnIndexes.value),
-  };
-}
 
 function listOtherTableRows(tables: CsvTable[], selectedTable: CsvTable): SkippedRow[] {
   return tables

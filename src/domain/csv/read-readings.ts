@@ -13,6 +13,8 @@ import type { ValueReader } from './values/create-value-reader';
 type RowFormat = {
   dateOrder: DateOrder;
   readValue: ValueReader;
+  /** True under a header such as "Date (UTC)". */
+  isUtc: boolean;
   noteIndex: number | null;
   utcOffsetIndex: number | null;
 };
@@ -35,7 +37,9 @@ function readRow(
     return 'invalid-date';
   }
   const rowUtcOffsetMinutes = parseUtcOffset(getCell(row, format.utcOffsetIndex));
-  const { takenAt, utcOffsetMinutes } = resolveReadingTime(date, time, rowUtcOffsetMinutes);
+  const zonedTime =
+    format.isUtc && time?.utcOffsetMinutes === null ? { ...time, utcOffsetMinutes: 0 } : time;
+  const { takenAt, utcOffsetMinutes } = resolveReadingTime(date, zonedTime, rowUtcOffsetMinutes);
   if (takenAt > currentTimestamp) {
     return 'future-date';
   }

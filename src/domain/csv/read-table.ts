@@ -8,6 +8,8 @@ import { findNamedColumn, type CsvTable } from './table/split-tables';
 import { createValueReader } from './values/create-value-reader';
 import { createValueColumn } from './values/value-column';
 
+const UTC_HEADER_PATTERN = /(utc|gmt)\)?$/i;
+
 /** The skipped rows of the result are in no particular order. */
 export function readTable(
   table: CsvTable,
@@ -26,7 +28,7 @@ export function readTable(
   const { includedRows, skippedRows: excludedRows } = filterRows(
     datedRows,
     table,
-    columnIndexes.value,
+    { value: columnIndexes.value, note: columnIndexes.note },
     options.groupNames,
   );
   const valueReader = createValueReader(
@@ -41,6 +43,7 @@ export function readTable(
   const result = readReadings(includedRows, {
     dateOrder,
     readValue: valueReader.readValue,
+    isUtc: UTC_HEADER_PATTERN.test(table.headers[columnIndexes.date] ?? ''),
     noteIndex: columnIndexes.note,
     utcOffsetIndex: findNamedColumn(table, UTC_OFFSET_NAMES),
   });

@@ -1,6 +1,7 @@
-import { parseCsv, parseValidCsv, readCsvFixture } from '@testing/csv-results';
 import fc from 'fast-check';
 import { parse, unparse } from 'papaparse';
+
+import { parseCsv, parseValidCsv, readCsvFixture } from '@testing/csv-results';
 
 import { isTimestamp } from '../timestamp';
 import { getWallClock } from '../trackers/local-time';

@@ -146,3 +146,9 @@ test('a time below an unreadable date does not take an earlier date', () => {
 
   expect(describeCsvReadings(csvText)).toEqual(['2026-03-14 07:00 80']);
 });
+
+test('reads times under "Date (UTC)" as UTC', () => {
+  expect(describeCsvReadings('Date (UTC),kg\n2026-07-14 23:30,80')).toEqual([
+    '2026-07-15 00:30 80',
+  ]);
+});

@@ -4,20 +4,30 @@ import { GROUP_NAMES } from './header-names';
 import { getCell, type CsvRow } from './parse-csv-rows';
 import { findNamedColumn, type CsvTable } from './split-tables';
 
+type ValueAndNoteIndexes = { value: number; note: number | null };
+
+const SPLIT_NUMBER_PATTERN = /^\d+,\d+$/;
+
 /** An unquoted delimiter, as in "68,4", splits a cell and shifts the cells after it. */
-function hasExtraCells({ cells }: CsvRow, columnCount: number, valueIndex: number): boolean {
-  if (cells.length <= columnCount) {
-    return false;
+function hasExtraCells(
+  { cells }: CsvRow,
+  columnCount: number,
+  { value, note }: ValueAndNoteIndexes,
+): boolean {
+  if (cells.slice(columnCount).some((cell) => cell !== '')) {
+    return true;
   }
-  const isValueSplit = /^\d+,\d+$/.test(cells.slice(valueIndex, valueIndex + 2).join());
-  return isValueSplit || cells.slice(columnCount).some((cell) => cell !== '');
+  // A row typed by hand omits an empty last note, so its decimals can land there.
+  const hasRoomForDecimals =
+    cells.length > columnCount || (note === value + 1 && note === columnCount - 1);
+  return hasRoomForDecimals && SPLIT_NUMBER_PATTERN.test(`${cells[value]},${cells[value + 1]}`);
 }
 
 /** Keeps the rows that fit the header and belong to one of `groupNames`, if those are given. */
 export function filterRows(
   datedRows: readonly DatedRow[],
   table: CsvTable,
-  valueIndex: number,
+  columnIndexes: ValueAndNoteIndexes,
   groupNames: readonly string[] | undefined,
 ): { includedRows: DatedRow[]; skippedRows: SkippedRow[] } {
   const groupIndex = findNamedColumn(table, GROUP_NAMES);
@@ -26,7 +36,7 @@ export function filterRows(
     if (groupNames !== undefined && !groupNames.includes(getCell(row, groupIndex))) {
       return 'other-group';
     }
-    return hasExtraCells(row, table.headers.length, valueIndex) ? 'extra-cells' : null;
+    return hasExtraCells(row, table.headers.length, columnIndexes) ? 'extra-cells' : null;
   }
 
   const includedRows: DatedRow[] = [];

@@ -17,8 +17,9 @@ const SAMPLE_CELL_COUNT = 25;
 function isHeaderRow({ cells }: CsvRow): boolean {
   return (
     !cells.some((cell) => DATA_CELL_PATTERN.test(cell)) &&
-    cells.length > 1 &&
-    cells.some(isDateOrTimeHeader)
+    cells.filter((cell) => cell !== '').length > 1 &&
+    cells.some(isDateOrTimeHeader) &&
+    !cells.some((cell) => parseDateTimeText(cell))
   );
 }
 

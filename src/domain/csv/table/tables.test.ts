@@ -71,6 +71,12 @@ describe('rows', () => {
     ]);
   });
 
+  test('does not take a row whose note is a header name for a header', () => {
+    expect(describeCsvReadings('Date,Weight,Note\nMar 14 2026,80kg,start')).toEqual([
+      '2026-03-14 00:00 80 start',
+    ]);
+  });
+
   test('reads quoted cells after a space', () => {
     expect(describeCsvReadings('"Date", "Weight (kg)"\n"2026-03-14", "80"')).toEqual([
       '2026-03-14 00:00 80',
@@ -81,6 +87,7 @@ describe('rows', () => {
     ['a total', 'Total,161,', 'summary-row'],
     ['no date', ',80,', 'missing-date'],
     ['an unquoted decimal comma', '2026-03-14,68,4,', 'extra-cells'],
+    ['decimals in place of its note', '2026-03-14,68,4', 'extra-cells'],
     ['an unquoted comma in its note', '2026-03-14,68.4,tired, slept badly', 'extra-cells'],
     ['a note of 281 characters', `2026-03-14,80,${'x'.repeat(281)}`, 'note-too-long'],
   ])('skips a row with %s', (_, rowText, skipReason) => {

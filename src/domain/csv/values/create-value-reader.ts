@@ -11,7 +11,9 @@ import type { ValueColumn } from './value-column';
 
 type RowValue = { status: 'ok'; valueBase: number; unitId: UnitId | null };
 
-export type ValueReader = (row: CsvRow) => RowValue | UnitQuestion | SkipReason;
+type ValueOutcome = RowValue | UnitQuestion | SkipReason;
+
+export type ValueReader = (row: CsvRow) => ValueOutcome;
 
 /** Scales write 0 for what they did not measure. */
 const BODY_TRACKER_TYPES: readonly TrackerType[] = ['weight', 'height', 'waist'];
@@ -19,14 +21,14 @@ const BODY_TRACKER_TYPES: readonly TrackerType[] = ['weight', 'height', 'waist']
 function resolveUnits(
   columnUnitId: UnitId | null,
   options: CsvOptions,
-): Pick<ValueContext, 'unitId' | 'clockUnitId'> {
+): Pick<ValueContext, 'unitId' | 'clockUnitId' | 'isRunTime'> {
   const columnUnit = columnUnitId === null ? null : getUnit(columnUnitId);
   // Under "st lb", a bare 12.8 may be stones, pounds or both.
   const isCompound = columnUnit?.compoundFields !== undefined && columnUnit.notation !== 'pace';
-  const defaultClockUnitId = options.trackerType === 'run-time' ? 'minute' : null;
   return {
     unitId: (isCompound ? null : columnUnitId) ?? options.unitId ?? null,
-    clockUnitId: columnUnitId ?? options.unitId ?? defaultClockUnitId,
+    clockUnitId: columnUnitId ?? options.unitId ?? null,
+    isRunTime: options.trackerType === 'run-time',
   };
 }
 
@@ -64,8 +66,7 @@ export function createValueReader(
   const { categoryId, trackerType } = options;
   const context = { categoryId, decimalSeparator, ...resolveUnits(column.unitId, options) };
 
-  function readValue(row: CsvRow): RowValue | UnitQuestion | SkipReason {
-    const text = column.getValueText(row);
+  function parseValueText(text: string): ValueOutcome {
     if (text === '') {
       return 'not-measured';
     }
@@ -86,6 +87,15 @@ export function createValueReader(
     }
     const valueBase = convertValidValue(value, unitId);
     return valueBase === null ? 'out-of-range' : { status: 'ok', valueBase, unitId };
+  }
+
+  // Measurements repeat, and parsing one is the largest cost of a row.
+  const outcomesByText = new Map<string, ValueOutcome>();
+  function readValue(row: CsvRow): ValueOutcome {
+    const text = column.getValueText(row);
+    const outcome = outcomesByText.get(text) ?? parseValueText(text);
+    outcomesByText.set(text, outcome);
+    return outcome;
   }
 
   return { status: 'ok', readValue };

@@ -13,6 +13,7 @@ export type ValueContext = {
   unitId: UnitId | null;
   /** The same for "24:37", whose first field is in hours or in minutes. */
   clockUnitId: UnitId | null;
+  isRunTime: boolean;
 };
 
 type ValueCell =
@@ -24,6 +25,8 @@ const INVALID_CELL: ValueCell = { status: 'invalid' };
 /** Excludes "120/80", which is two measurements and no fraction. */
 const NUMBER_PATTERN = new RegExp(String.raw`^([-+−]?)(?!\d+ ?/)(${NUMBER_SOURCE})$`);
 const CLOCK_PATTERN = /^\d+:\d\d(:\d\d)?([.,]\d+)?$/;
+/** A spreadsheet takes "24:37" for hours and minutes, and saves it as "24:37:00". */
+const PADDED_DURATION_PATTERN = /^[1-9]\d:\d\d:00$/;
 /** The label in "22.1%" and "58 bpm". */
 const UNIT_LABEL_PATTERN = /( ?%| [^\d\s]+)$/;
 const PACE_UNIT_IDS: UnitId[] = ['pace-per-kilometer', 'pace-per-mile'];
@@ -59,22 +62,26 @@ function parseQuantityCell(text: string, categoryId: CategoryId, context: ValueC
     : { status: 'ok', value: quantity.value, unitId: quantity.unitId };
 }
 
-function parseClockCell(text: string, categoryId: CategoryId, context: ValueContext): ValueCell {
-  const { clockUnitId } = context;
+function parseDurationCell(text: string, context: ValueContext): ValueCell {
+  const { clockUnitId, isRunTime } = context;
+  const isPadded = isRunTime && PADDED_DURATION_PATTERN.test(text);
+  const isAmbiguous = isRunTime ? isPadded : text.split(':').length === 2;
+  if (isAmbiguous && clockUnitId === null) {
+    return { status: 'needs-unit', unitIds: ['hour', 'minute'] };
+  }
+  const clockText = isPadded && clockUnitId === 'minute' ? text.replace(/:00$/, '') : text;
+  const startsWithHours = clockUnitId === 'hour' || clockUnitId === 'hour-minute';
+  return parseQuantityCell(`${clockText} ${startsWithHours ? 'h' : 'min'}`, 'time', context);
+}
+
+function parseClockCell(text: string, context: ValueContext): ValueCell {
+  const { categoryId, clockUnitId } = context;
   if (categoryId === 'speed') {
     return clockUnitId === null
       ? { status: 'needs-unit', unitIds: PACE_UNIT_IDS }
       : parsePaceCell(text, clockUnitId, context);
   }
-  if (categoryId !== 'time') {
-    return INVALID_CELL;
-  }
-  const hasThreeFields = text.split(':').length === 3;
-  if (clockUnitId === null && !hasThreeFields) {
-    return { status: 'needs-unit', unitIds: ['hour-minute', 'hour-minute-second'] };
-  }
-  const startsWithHours = clockUnitId === 'hour' || clockUnitId === 'hour-minute';
-  return parseQuantityCell(`${text} ${startsWithHours ? 'h' : 'min'}`, categoryId, context);
+  return categoryId === 'time' ? parseDurationCell(text, context) : INVALID_CELL;
 }
 
 /** A pace is the duration of one kilometer or mile: "5:30", "0:05:30" or 5.5 minutes. */
@@ -94,7 +101,7 @@ export function parseValueCell(text: string, context: ValueContext): ValueCell {
     return value === null ? INVALID_CELL : { status: 'ok', value, unitId: null };
   }
   if (CLOCK_PATTERN.test(text)) {
-    return parseClockCell(text, categoryId, context);
+    return parseClockCell(text, context);
   }
   const value = parseNumber(text, decimalSeparator);
   if (value === null) {

@@ -123,3 +123,18 @@ describe('three digits after a separator', () => {
     ).toEqual([expectedValue]);
   });
 });
+
+describe('a run time that a spreadsheet saved as 24:37:00', () => {
+  const csvText = buildCsv('Run time', ['24:37:00', '1:52:08']);
+
+  test('is asked about', () => {
+    expect(parseCsv(csvText, RUN_TIME)).toMatchObject({
+      status: 'needs-unit',
+      unitIds: ['hour', 'minute'],
+    });
+  });
+
+  test('is restored by the answer "minute"', () => {
+    expect(parseValues(csvText, { ...RUN_TIME, unitId: 'minute' })).toEqual([1477, 6728]);
+  });
+});
