@@ -47,7 +47,7 @@ async function openFileChooser(page: Page) {
 async function pickFile(page: Page, content: string | Uint8Array, name = 'weight.csv') {
   const fileChooser = await openFileChooser(page);
   await fileChooser.setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
-  await page.getByRole('progressbar').waitFor({ state: 'detached' });
+  await page.getByText('your file…').waitFor({ state: 'detached' });
 }
 
 test('CSV import with no tracker', async ({ page }) => {

@@ -2,7 +2,6 @@ import type { ColumnRole, CsvLayout, DecimalSeparator } from '@/domain/csv/csv-t
 import type { DateOrder } from '@/domain/csv/dates/parse-calendar-date';
 import type { Separators } from '@/domain/numbers/format-options';
 import { localizeNumberText } from '@/domain/numbers/localize-number-text';
-import { getUnit, type UnitId } from '@/domain/units/units';
 
 export const COLUMN_ROLE_LABELS: Record<ColumnRole, string> = {
   date: 'Date',
@@ -34,9 +33,4 @@ export function getGroupLabel(groupName: string): string {
 
 export function formatRowCount(rowCount: number, separators: Separators): string {
   return `${localizeNumberText(String(rowCount), separators)} ${rowCount === 1 ? 'row' : 'rows'}`;
-}
-
-/** The unit is only asked for a duration of two fields, which has no hours as well as seconds. */
-export function getSourceUnitLabel(unitId: UnitId): string {
-  return unitId === 'hour-minute-second' ? 'Minutes and seconds' : getUnit(unitId).name;
 }

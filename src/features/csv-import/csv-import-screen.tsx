@@ -16,7 +16,7 @@ import { useImportAction } from './use-import-action';
 export function CsvImportScreen(): ReactElement {
   const { trackerId } = useLocalSearchParams<{ trackerId?: string }>();
   const tracker = useAppSelector((state) => selectTrackerById(state, trackerId ?? ''));
-  const { file, pickCount, isPicking, pickFile } = useCsvFile();
+  const { file, pickCount, isPicking, pickFile, clearFile } = useCsvFile();
   const { isImporting, startImport } = useImportAction(tracker !== undefined);
 
   if (trackerId !== undefined && tracker === undefined) {
@@ -33,6 +33,7 @@ export function CsvImportScreen(): ReactElement {
         fixedTracker={tracker}
         isPicking={isPicking}
         onPickFile={pickFile}
+        onClearFile={clearFile}
         onImport={startImport}
       />
     );

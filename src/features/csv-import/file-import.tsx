@@ -16,6 +16,7 @@ type FileImportProps = {
   fixedTracker: Tracker | undefined;
   isPicking: boolean;
   onPickFile: () => void;
+  onClearFile: () => void;
   onImport: ImportHandler;
 };
 
@@ -30,6 +31,7 @@ export function FileImport({
   fixedTracker,
   isPicking,
   onPickFile,
+  onClearFile,
   onImport,
 }: FileImportProps): ReactElement {
   const [steps, setSteps] = useState<Step[]>([
@@ -55,10 +57,16 @@ export function FileImport({
     pushStep({ kind: 'parse', tracker, choices: {}, isUnitFromFile });
   }
 
+  /** Keeps `draft` in the form's step, so that Back shows it again. */
+  function submitDraft(draft: Tracker): void {
+    const formStep: Step = { kind: 'create-tracker', draft };
+    setSteps([...steps.slice(0, -1), formStep, { kind: 'parse', tracker: draft, choices: {} }]);
+  }
+
   return (
     <ImportSheet
       progressLabel={isPicking || step !== steps.at(-1) ? 'Reading your file…' : null}
-      onBack={steps.length > 1 ? () => setSteps(steps.slice(0, -1)) : undefined}
+      onBack={steps.length > 1 ? () => setSteps(steps.slice(0, -1)) : onClearFile}
     >
       {step?.kind === 'choose-tracker' && (
         <TrackerStep
@@ -69,16 +77,7 @@ export function FileImport({
         />
       )}
       {step?.kind === 'create-tracker' && (
-        <NewTrackerStep
-          initialDraft={step.draft}
-          onSubmit={(draft) =>
-            setSteps([
-              ...steps.slice(0, -1),
-              { ...step, draft },
-              { kind: 'parse', tracker: draft, choices: {} },
-            ])
-          }
-        />
+        <NewTrackerStep initialDraft={step.draft} onSubmit={submitDraft} />
       )}
       {step?.kind === 'parse' && result !== null && (
         <ResultStep

@@ -15,7 +15,7 @@ type ImportSheetProps = {
 export function ImportSheet({ progressLabel, onBack, children }: ImportSheetProps): ReactElement {
   const { closeScreen } = useScreenNavigation();
   return (
-    <SheetScreen title="Import readings" onClose={closeScreen} onBack={onBack}>
+    <SheetScreen title="Import CSV" onClose={closeScreen} onBack={onBack}>
       {progressLabel === null ? children : <ProgressStep label={progressLabel} />}
     </SheetScreen>
   );

@@ -1,10 +1,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Icon } from '@/components/icon';
 import { ListRow } from '@/components/list/list-row';
 import { Text } from '@/components/text';
+import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/theme/text-styles';
 
 type LinkRowProps = {
   title: string;
@@ -17,16 +18,17 @@ type LinkRowProps = {
 
 /** A row that leads to another step or to a picker. */
 export function LinkRow({ title, subtitle, value, leading, onPress }: LinkRowProps): ReactElement {
+  const isValueBelow = useWindowDimensions().fontScale > MAX_FIXED_LAYOUT_FONT_SCALE;
   return (
     <ListRow
       aria-label={[title, subtitle, value].filter((text) => text !== undefined).join(', ')}
       title={title}
-      subtitle={subtitle}
+      subtitle={isValueBelow ? (subtitle ?? value) : subtitle}
       leading={leading}
       onPress={onPress}
       trailing={
         <>
-          {value !== undefined && (
+          {value !== undefined && !isValueBelow && (
             <Text color="textMuted" numberOfLines={2} style={styles.value}>
               {value}
             </Text>

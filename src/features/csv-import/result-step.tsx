@@ -6,8 +6,10 @@ import { useLocale } from '@/hooks/use-locale';
 import { describeFileError } from './file-messages';
 import type { ImportContext } from './import-context';
 import { MessageStep } from './message-step';
-import { FileDetails } from './preview/file-details';
+import { AnswerSection } from './preview/answer-section';
+import { ColumnSection } from './preview/column-section';
 import { PreviewStep } from './preview/preview-step';
+import { SkippedRowSection } from './preview/skipped-row-section';
 import { ColumnStep } from './questions/column-step';
 import { DateOrderStep } from './questions/date-order-step';
 import { DecimalSeparatorStep } from './questions/decimal-separator-step';
@@ -47,7 +49,9 @@ export function ResultStep({ result, context }: ResultStepProps): ReactElement {
       message="Every row was skipped. Check the columns below, or choose another file."
       onPickFile={onPickFile}
     >
-      <FileDetails layout={layout} skippedRows={result.skippedRows} context={context} />
+      <SkippedRowSection skippedRows={result.skippedRows} />
+      <ColumnSection layout={layout} context={context} />
+      <AnswerSection context={context} />
     </MessageStep>
   );
 }

@@ -13,6 +13,7 @@ type CsvFile = {
   isPicking: boolean;
   /** A cancel keeps the current `file`. */
   pickFile: () => Promise<void>;
+  clearFile: () => void;
 };
 
 export function useCsvFile(): CsvFile {
@@ -38,5 +39,5 @@ export function useCsvFile(): CsvFile {
     setIsPicking(false);
   }
 
-  return { file, pickCount, isPicking, pickFile };
+  return { file, pickCount, isPicking, pickFile, clearFile: () => setFile(null) };
 }

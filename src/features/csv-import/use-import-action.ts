@@ -37,6 +37,8 @@ export function useImportAction(isTrackerOpen: boolean): {
 
   async function startImport(tracker: Tracker, readings: CsvReading[]): Promise<void> {
     setIsImporting(true);
+    // Lets the progress indicator mount before a long history blocks the JavaScript thread.
+    await new Promise((resolve) => setTimeout(resolve, 0));
     const completedImport = dispatch(importReadings(tracker, readings));
     const isSaved = await dispatch(flushPendingWrites());
     const countText = formatReadingCount(readings.length, locale);

@@ -2,13 +2,9 @@ import type { ReactElement } from 'react';
 
 import { ListSection } from '@/components/list/list-section';
 import type { CsvChoices } from '@/domain/csv/csv-types';
+import { getUnit } from '@/domain/units/units';
 
-import {
-  DATE_ORDER_LABELS,
-  DECIMAL_SEPARATOR_LABELS,
-  getGroupLabel,
-  getSourceUnitLabel,
-} from '../choice-labels';
+import { DATE_ORDER_LABELS, DECIMAL_SEPARATOR_LABELS, getGroupLabel } from '../choice-labels';
 import type { ImportContext } from '../import-context';
 import { LinkRow } from '../link-row';
 
@@ -23,7 +19,7 @@ function listAnswers({ groupNames, dateOrder, unitId, decimalSeparator }: CsvCho
       title: 'Numbers',
       value: decimalSeparator && DECIMAL_SEPARATOR_LABELS[decimalSeparator],
     },
-    { choiceKey: 'unitId', title: 'Unit', value: unitId && getSourceUnitLabel(unitId) },
+    { choiceKey: 'unitId', title: 'Unit', value: unitId && getUnit(unitId).name },
   ];
   return answers.filter(({ value }) => value !== undefined);
 }

@@ -14,26 +14,25 @@ import { useDateOptions } from '@/hooks/use-date-options';
 import { useNumberFormat } from '@/hooks/use-number-format';
 
 type BoundaryReadingProps = {
-  position: 'first' | 'last';
+  label: 'First' | 'Last' | 'New';
   reading: Measurement;
   tracker: Tracker;
   maxWidth: number;
 };
 
 export function BoundaryReading({
-  position,
+  label,
   reading,
   tracker,
   maxWidth,
 }: BoundaryReadingProps): ReactElement {
   const quantity = formatReadingValue(reading.valueBase, tracker, useNumberFormat());
   const dateText = formatFullDate(getReadingDay(reading), useDateOptions());
-  const label = position === 'first' ? 'First' : 'Last';
   return (
     <View
       accessible
       aria-label={`${label} reading: ${getSpokenText(quantity)}, ${dateText}`}
-      style={{ alignItems: position === 'first' ? 'flex-start' : 'flex-end' }}
+      style={{ alignItems: label === 'Last' ? 'flex-end' : 'flex-start' }}
     >
       <Text variant="label" color="textMuted">
         {label}

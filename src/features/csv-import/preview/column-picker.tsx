@@ -25,7 +25,9 @@ export function ColumnPicker({
 }: ColumnPickerProps): ReactElement {
   const selectedIndex = layout.columnIndexes[columnRole];
   const isOptional = columnRole === 'time' || columnRole === 'note';
-  const columnIndexes = [...(isOptional ? [null] : []), ...layout.columns.keys()];
+  const columnIndexes = [...(isOptional ? [null] : []), ...layout.columns.keys()].filter(
+    (columnIndex) => columnRole === 'date' || columnIndex !== layout.columnIndexes.date,
+  );
 
   function selectColumn(columnIndex: number | null): void {
     if (columnIndex !== selectedIndex) {

@@ -13,6 +13,12 @@ type ColumnSectionProps = { layout: CsvLayout; context: ImportContext };
 
 const COLUMN_ROLES: readonly ColumnRole[] = ['value', 'date', 'time', 'note'];
 
+function describeRoleColumn(layout: CsvLayout, role: ColumnRole): string {
+  const { columnIndexes } = layout;
+  const isTimeInDate = role === 'time' && columnIndexes.time === null && layout.hasTimeInDateColumn;
+  return isTimeInDate ? 'With the date' : getColumnLabel(layout, columnIndexes[role]);
+}
+
 export function ColumnSection({ layout, context }: ColumnSectionProps): ReactElement {
   const [editedRole, setEditedRole] = useState<ColumnRole | null>(null);
   return (
@@ -22,7 +28,7 @@ export function ColumnSection({ layout, context }: ColumnSectionProps): ReactEle
           <LinkRow
             key={role}
             title={COLUMN_ROLE_LABELS[role]}
-            value={getColumnLabel(layout, layout.columnIndexes[role])}
+            value={describeRoleColumn(layout, role)}
             onPress={() => setEditedRole(role)}
           />
         ))}

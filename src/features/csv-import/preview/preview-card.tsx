@@ -95,7 +95,7 @@ export function PreviewCard({
       <View style={styles.boundaries}>
         {firstReading && (
           <BoundaryReading
-            position="first"
+            label={lastReading ? 'First' : 'New'}
             reading={firstReading}
             tracker={tracker}
             maxWidth={width / 2}
@@ -103,7 +103,7 @@ export function PreviewCard({
         )}
         {lastReading && (
           <BoundaryReading
-            position="last"
+            label="Last"
             reading={lastReading}
             tracker={tracker}
             maxWidth={width / 2}

@@ -16,8 +16,10 @@ import { useAppSelector } from '@/store/store-hooks';
 import { describeReadingLimit } from '../file-messages';
 import type { ImportContext } from '../import-context';
 import { MessageStep } from '../message-step';
-import { FileDetails } from './file-details';
+import { AnswerSection } from './answer-section';
+import { ColumnSection } from './column-section';
 import { PreviewCard } from './preview-card';
+import { SkippedRowSection } from './skipped-row-section';
 
 type PreviewStepProps = { result: CsvSuccess; layout: CsvLayout; context: ImportContext };
 
@@ -36,16 +38,19 @@ export function PreviewStep({ result, layout, context }: PreviewStepProps): Reac
   const importOnce = useSingleCall(() => onImport(tracker, newReadings));
   const excessCount = totalReadingCount + newReadings.length - MAX_READING_COUNT;
   const details = (
-    <FileDetails layout={layout} skippedRows={result.skippedRows} context={context} />
+    <>
+      <ColumnSection layout={layout} context={context} />
+      <AnswerSection context={context} />
+      {result.skippedRows.length > 0 && <SkippedRowSection skippedRows={result.skippedRows} />}
+    </>
   );
 
   if (newReadings.length === 0) {
-    const countText = formatReadingCount(result.readings.length, locale);
     return (
       <MessageStep
         isError={false}
         title="Nothing new"
-        message={`${tracker.name} already has the ${countText} in this file.`}
+        message={`${tracker.name} already has every reading in this file.`}
         onPickFile={onPickFile}
       >
         {details}

@@ -17,13 +17,14 @@ const MAX_LARGE_TEXT_LENGTH = 10;
 /** The cell that a question is about, as the file has it. */
 export function ExampleCell({ text, color }: ExampleCellProps): ReactElement {
   const theme = useTheme();
-  const isLarge = !useIsShortWindow() && text.length <= MAX_LARGE_TEXT_LENGTH;
+  const isShortWindow = useIsShortWindow();
+  const isLarge = !isShortWindow && text.length <= MAX_LARGE_TEXT_LENGTH;
   return (
     <View
       accessible
       style={[
         styles.cell,
-        isLarge && styles.largeCell,
+        !isShortWindow && styles.tallCell,
         { backgroundColor: getTintColor(theme, color) },
       ]}
     >
@@ -48,7 +49,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: CARD_RADIUS,
   },
-  largeCell: { paddingTop: 30, paddingBottom: 24 },
+  tallCell: { paddingTop: 30, paddingBottom: 24 },
   text: { textAlign: 'center' },
   largeText: { fontSize: 52, lineHeight: 68, letterSpacing: -1.8 },
 });

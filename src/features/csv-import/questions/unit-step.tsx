@@ -6,7 +6,6 @@ import type { UnitQuestion } from '@/domain/csv/csv-types';
 import { suggestUnitIds } from '@/domain/csv/usual-units';
 import { getUnit } from '@/domain/units/units';
 
-import { getSourceUnitLabel } from '../choice-labels';
 import type { ImportContext } from '../import-context';
 import { LinkRow } from '../link-row';
 import { ExampleCell } from './example-cell';
@@ -28,8 +27,8 @@ export function UnitStep({ question, context }: UnitStepProps): ReactElement {
         {(isExpanded ? [...suggestedIds, ...otherIds] : suggestedIds).map(getUnit).map((unit) => (
           <LinkRow
             key={unit.id}
-            title={getSourceUnitLabel(unit.id)}
-            value={unit.compoundFields === undefined ? unit.symbol : undefined}
+            title={unit.name}
+            value={unit.symbol}
             onPress={() => context.onChoose({ unitId: unit.id })}
           />
         ))}

@@ -1,0 +1,85 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildReading, buildTracker } from '@testing/builders';
+import { openFile, openImport, pressControl, readStoredValues } from '@testing/csv-import-screen';
+import { readCsvFixture } from '@testing/csv-results';
+
+describe('questions', () => {
+  test.each([
+    ['unit', readCsvFixture('no-unit.csv'), 'Pounds, lb', /^First reading: 59.87 kilograms/],
+    ['date order', readCsvFixture('ambiguous-dates.csv'), /Month first/, /^First.*4 Jan 2026/],
+    ['decimal separator', 'Date,g\n2026-03-14,"3,450"', /^Thousands/, /^New reading: 3.45 kilo/],
+  ])('applies the chosen %s', async (_, csvText, answerName, expectedLabel) => {
+    await openFile(csvText);
+
+    await pressControl(answerName);
+
+    expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  test('asks again when an answer is pressed in the preview', async () => {
+    await openFile(readCsvFixture('no-unit.csv'));
+    await pressControl('Pounds, lb');
+
+    await pressControl('Unit, Pounds');
+
+    expect(screen.getByText('Which unit is this?')).toBeOnTheScreen();
+  });
+
+  test('imports only the rows of the chosen person', async () => {
+    const services = await openFile('Date,User,kg\n2026-03-14,Anna,60\n2026-03-14,Ben,80');
+
+    await pressControl(/Ben/, 'checkbox');
+    await pressControl('Continue');
+    await pressControl('Import 1 reading');
+
+    expect(await readStoredValues(services)).toEqual([80]);
+  });
+});
+
+describe('files', () => {
+  test.each([
+    ['is empty', '', /no rows to import/],
+    ['is not UTF-8', new Uint8Array([0xff, 0xfe, 0x44, 0x00]), /Save it as CSV UTF-8/],
+    ['has no dates', 'Name,Age\nAnna,40', /needs a column of dates/],
+    ['has no usable row', 'Date,kg\n2999-03-14,80', 'Date in the future'],
+  ])('says why when one %s', async (_, content, expectedText) => {
+    await openFile(content);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('refuses one over 20 MB', async () => {
+    const { files } = await openImport();
+    files.pickFile.mockResolvedValueOnce({ name: 'a.csv', sizeBytes: 20_000_001 });
+
+    await pressControl('Choose file');
+
+    expect(screen.getByText(/up to 20 MB/)).toBeOnTheScreen();
+  });
+
+  test('refuses one that would exceed 50,000 readings', async () => {
+    const reading = buildReading({ trackerId: 'tracker-2' });
+    const readings = Array.from({ length: 49_999 }, (_, index) => ({ ...reading, id: `${index}` }));
+
+    await openFile(readCsvFixture('withings.csv'), {
+      trackers: [buildTracker(), buildTracker({ id: 'tracker-2' })],
+      readings,
+    });
+
+    expect(screen.getByText(/up to 50,000 readings.*over by 1 reading\./)).toBeOnTheScreen();
+  });
+
+  test('shows progress while one is read', async () => {
+    const { files } = await openImport();
+    files.pickFile.mockResolvedValueOnce({
+      name: 'a.csv',
+      sizeBytes: 9,
+      readBytes: () => new Promise(() => {}),
+    });
+
+    await pressControl('Choose file');
+
+    expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,35 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildReading, buildState, buildTracker } from '@testing/builders';
+import { pressControl } from '@testing/csv-import-screen';
+import { describeOnPlatform } from '@testing/describe-on-platform';
+import { renderAppWithState } from '@testing/stored-state';
+
+async function openTrackerMenu() {
+  const state = buildState({ trackers: [buildTracker()], readings: [buildReading()] });
+  const services = await renderAppWithState(state, {
+    initialUrl: '/tracker/tracker-1',
+    now: '2027-01-09T09:41:00Z',
+  });
+  await pressControl('Tracker menu');
+  return services;
+}
+
+test('says when the file could not be exported', async () => {
+  const { files } = await openTrackerMenu();
+  files.shareFile.mockRejectedValueOnce(new Error('No space left on device'));
+
+  await pressControl('Export CSV');
+
+  expect(await screen.findByText('Couldn’t export the file. Try again.')).toBeOnTheScreen();
+});
+
+describeOnPlatform('android', () => {
+  test('saves the file to a directory', async () => {
+    const { files } = await openTrackerMenu();
+
+    await pressControl('Save CSV to a folder');
+
+    expect(files.savedFiles).toMatchObject([{ name: 'Weight-2027-01-09.csv' }]);
+  });
+});
