@@ -92,6 +92,7 @@ test('CSV import questions', async ({ page }) => {
   await pressButton(page, /Day first/);
   await captureState(page, 'csv-import-question-unit');
   await pressButton(page, /^Kilometres/);
+  await page.getByText('Columns').waitFor();
   await captureState(page, 'csv-import-preview-answers');
 });
 
@@ -125,6 +126,7 @@ test('CSV import at 200% text', async ({ page }) => {
   await pickFile(page, createHistoryCsv().replace('Weight (kg)', 'Weight'));
   await captureState(page, 'csv-import-question-large-text');
   await pressButton(page, /^Kilograms/);
+  await page.getByText('Columns').waitFor();
   await captureState(page, 'csv-import-preview-large-text');
   await page.getByText('Date not recognised').scrollIntoViewIfNeeded();
   await captureState(page, 'csv-import-skipped-rows-large-text');
