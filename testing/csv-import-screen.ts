@@ -1,3 +1,5 @@
+import './jest/mock-scrollable-node';
+
 import { screen, userEvent } from '@testing-library/react-native';
 
 import type { Reading } from '@/domain/trackers/reading';

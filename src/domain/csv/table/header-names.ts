@@ -1,7 +1,7 @@
 import type { TrackerType } from '../../trackers/tracker-type';
 import { createTermSet, normalizeText } from '../normalize-text';
 
-export const DATE_NAMES = createTermSet(
+const DATE_NAMES = createTermSet(
   'date, day, date time, datetime, date and time, timestamp, time stamp, start date, start',
   'activity date, workout date, measurement date, measure date, time of measurement',
   'datum, tag, datum zeit, datum uhrzeit, zeitpunkt, zeitpunkt der messung, jour, date et heure',
