@@ -1,7 +1,12 @@
 import { test } from '@playwright/test';
 
 import { captureState } from '../support/capture-state';
-import { openTracker, RUN_TIME_READINGS, RUN_TIME_TRACKER, WEIGHT_READINGS } from '../support/open-tracker';
+import {
+  openTracker,
+  RUN_TIME_READINGS,
+  RUN_TIME_TRACKER,
+  WEIGHT_READINGS,
+} from '../support/open-tracker';
 
 const ROUTE = '/reading-editor?trackerId=tracker-1';
 const FULL_NOTE = 'Weighed after a long weekend away, on the hotel’s scales, in socks. '
@@ -19,6 +24,7 @@ test('new reading', async ({ page }) => {
   await captureState(page, 'reading-future-date');
   await hourWheel.getByRole('button', { name: '09' }).click();
   await page.getByRole('textbox', { name: 'Note' }).fill(FULL_NOTE);
+  await page.getByText('280/280').scrollIntoViewIfNeeded();
   await captureState(page, 'reading-full-note');
 });
 

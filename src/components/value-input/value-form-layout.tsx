@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
@@ -21,9 +21,17 @@ const SHORT_WINDOW_GAP = 5;
 
 export function ValueFormLayout({ children, keypad, onSave }: ValueFormLayoutProps): ReactElement {
   const gap = useIsShortWindow() ? SHORT_WINDOW_GAP : GRID_GAP;
+  const scrollViewRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
+
+  // Typing a long note can scroll the value out of view.
+  function scrollToValue(): void {
+    scrollViewRef.current?.scrollTo({ y: 0 });
+  }
+
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
@@ -31,7 +39,9 @@ export function ValueFormLayout({ children, keypad, onSave }: ValueFormLayoutPro
       >
         {children}
       </KeyboardAwareScrollView>
-      <View style={[styles.keypad, { paddingTop: gap }]}>{keypad}</View>
+      <View onTouchStart={scrollToValue} style={[styles.keypad, { paddingTop: gap }]}>
+        {keypad}
+      </View>
       <ActionBar>
         <Button label="Save" onPress={onSave} />
       </ActionBar>

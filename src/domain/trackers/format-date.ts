@@ -36,7 +36,7 @@ export function formatFullDate(day: number, { regionCode }: DateOptions): string
 }
 
 /** Omits the current year. */
-export function formatDate(day: number, dateOptions: DateOptions): string {
+function formatDate(day: number, dateOptions: DateOptions): string {
   const isCurrentYear = getYear(day) === getYear(dateOptions.today);
   return isCurrentYear ? formatDayAndMonth(day, dateOptions) : formatFullDate(day, dateOptions);
 }

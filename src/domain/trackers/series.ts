@@ -9,6 +9,8 @@ export type ChartPoint = { day: number; value: number };
 
 export type SeriesPoint = ChartPoint & { timeMs: number; trendValue: number; readingIndex: number };
 
+/** Far beyond any input, and small enough that sums and axis ranges stay finite. */
+const MAX_PLOTTED_MAGNITUDE = 1e100;
 const TREND_TIME_CONSTANT_DAYS = 7;
 /** Readings older than this have a total weight of 2e-9 in the moving average. */
 const TREND_WARM_UP_DAY_COUNT = 20 * TREND_TIME_CONSTANT_DAYS;
@@ -24,7 +26,7 @@ export function createSeries(
   let previousPoint: SeriesPoint | undefined;
   readings.slice(startIndex, endIndex).forEach((reading, offset) => {
     const value = convertToDisplayValue(reading.valueBase, trackerUnit);
-    if (!Number.isFinite(value)) {
+    if (Math.abs(value) > MAX_PLOTTED_MAGNITUDE) {
       return;
     }
     const timeMs = Date.parse(reading.takenAt);

@@ -1,0 +1,217 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { advanceTime } from '@testing/advance-time';
+import { buildReading } from '@testing/builders';
+import { dragPanGesture } from '@testing/gestures';
+import { pickDateTime } from '@testing/pick-date-time';
+import { pressKeys } from '@testing/press-keys';
+import { buildTrackerInUnit } from '@testing/tracker-fixtures';
+import { pressControl, readStoredReadings, renderTracker } from '@testing/tracker-screen';
+
+const NEW_READING_URL = '/reading-editor?trackerId=tracker-1';
+const READING = buildReading({ id: 'reading-1', takenAt: '2027-01-08T07:00:00Z', valueBase: 80 });
+
+function renderNewReading(options = {}) {
+  return renderTracker({ initialUrl: NEW_READING_URL, ...options });
+}
+
+function renderSavedReading(tracker = {}) {
+  return renderTracker({
+    initialUrl: `${NEW_READING_URL}&readingId=reading-1`,
+    readings: [READING],
+    tracker,
+  });
+}
+
+describe('a new reading', () => {
+  test('is logged with "+", a nudge of the ruler and Save', async () => {
+    await renderTracker({ initialUrl: '/', readings: [READING] });
+
+    await pressControl('button', 'Add reading to Weight');
+    await dragPanGesture('Value ruler', { translationX: 36 });
+    await pressControl('button', 'Save');
+
+    expect(
+      screen.getByLabelText('Weight: 79.7 kilograms, today, down 0.3 kilograms'),
+    ).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['hour-minute-second', '24→37', 1477],
+    ['foot-inch', '5→11', 1.8034],
+    [null, '62', 62],
+  ] as const)('in %s stores the keys %s as %d', async (unitId, keySequence, expectedValueBase) => {
+    const services = await renderNewReading({ tracker: buildTrackerInUnit(unitId) });
+
+    pressKeys(keySequence);
+    await pressControl('button', 'Save');
+
+    expect(await readStoredReadings(services)).toMatchObject([
+      { valueBase: expect.closeTo(expectedValueBase, 9) },
+    ]);
+  });
+
+  test.each([
+    ['', 'Enter a value'],
+    ['±5', 'The value can’t be negative'],
+  ])('with the keys "%s" is refused with "%s"', async (keySequence, errorMessage) => {
+    const services = await renderNewReading();
+
+    pressKeys(keySequence);
+    await pressControl('button', 'Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(errorMessage);
+    expect(await readStoredReadings(services)).toEqual([]);
+  });
+
+  test('is refused with a time in the future', async () => {
+    const services = await renderNewReading();
+    pressKeys('80');
+
+    await pressControl('button', 'Time: 09:41');
+    await pickDateTime(new Date(2027, 0, 9, 9, 42));
+    await pressControl('button', 'Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('A reading can’t be in the future');
+    expect(await readStoredReadings(services)).toEqual([]);
+  });
+
+  test('takes the offset of its own date when backdated', async () => {
+    const services = await renderNewReading();
+    pressKeys('80');
+
+    await pressControl('button', 'Date: Today');
+    await pickDateTime(new Date(2026, 6, 1));
+    await pressControl('button', 'Save');
+
+    expect(await readStoredReadings(services)).toMatchObject([
+      { takenAt: '2026-07-01T08:41:00.000Z', utcOffsetMinutes: 60 },
+    ]);
+  });
+
+  test('is saved once by a double tap', async () => {
+    const services = await renderNewReading();
+    pressKeys('80');
+    const saveButton = screen.getByLabelText('Save');
+
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+    await advanceTime(0);
+
+    expect(await readStoredReadings(services)).toHaveLength(1);
+  });
+
+  test('is not reported as saved when the write fails', async () => {
+    const { storage } = await renderNewReading();
+    storage.writeError = new Error('database or disk is full');
+    pressKeys('80');
+
+    await pressControl('button', 'Save');
+
+    expect(screen.getByLabelText('Weight: 80 kilograms, today')).toBeOnTheScreen();
+    expect(screen.queryByText('Reading saved')).toBeNull();
+  });
+
+  test('limits the note to 280 characters', async () => {
+    await renderNewReading();
+
+    expect(screen.getByLabelText('Note')).toHaveProp('maxLength', 280);
+  });
+
+  test('is refused at once when 50,000 readings are stored', async () => {
+    const readings = Array.from({ length: 50_000 }, (_, index) => ({
+      ...READING,
+      id: `id-${index}`,
+    }));
+
+    await renderNewReading({ readings });
+
+    expect(screen.getByText(/up to 50,000 readings/)).toBeOnTheScreen();
+  });
+});
+
+describe('a saved reading', () => {
+  test('keeps its exact value when only the note changes', async () => {
+    const services = await renderSavedReading({ displayUnitId: 'stone-pound' });
+
+    fireEvent.changeText(screen.getByLabelText('Note'), 'after lunch');
+    await pressControl('button', 'Save');
+
+    expect(await readStoredReadings(services)).toEqual([
+      { ...READING, note: 'after lunch', updatedAt: expect.stringContaining('2027-01-09T09:41') },
+    ]);
+  });
+
+  test('keeps its exact value when only the date changes', async () => {
+    const services = await renderSavedReading({ displayUnitId: 'pound' });
+
+    await pressControl('button', 'Date: Yesterday');
+    await pickDateTime(new Date(2027, 0, 2));
+    await pressControl('button', 'Save');
+
+    expect(await readStoredReadings(services)).toMatchObject([
+      { valueBase: 80, takenAt: '2027-01-02T07:00:00.000Z' },
+    ]);
+  });
+
+  test('takes a new value', async () => {
+    const services = await renderSavedReading();
+
+    pressKeys('79.5');
+    await pressControl('button', 'Save');
+
+    expect(await readStoredReadings(services)).toMatchObject([
+      { id: 'reading-1', valueBase: 79.5 },
+    ]);
+  });
+
+  test.each([
+    [true, 0],
+    [false, 1],
+  ])('with its deletion confirmed as %s leaves %i readings', async (isConfirmed, expectedCount) => {
+    const services = await renderSavedReading();
+    services.dialogs.isConfirmed = isConfirmed;
+
+    await pressControl('button', 'Delete reading');
+
+    expect(await readStoredReadings(services)).toHaveLength(expectedCount);
+  });
+
+  test('comes back unchanged with Undo', async () => {
+    const services = await renderSavedReading();
+    await pressControl('button', 'Delete reading');
+
+    await pressControl('button', 'Undo');
+
+    expect(await readStoredReadings(services)).toEqual([READING]);
+  });
+
+  test('that no longer exists returns to the dashboard', async () => {
+    await renderTracker({ initialUrl: `${NEW_READING_URL}&readingId=deleted` });
+
+    expect(screen).toHavePathname('/');
+  });
+});
+
+describe('closing', () => {
+  test('asks nothing without edits', async () => {
+    const { dialogs } = await renderSavedReading();
+
+    await pressControl('button', 'Close');
+
+    expect(dialogs.requests).toEqual([]);
+  });
+
+  test.each([
+    ['value', () => pressKeys('7')],
+    ['note', () => fireEvent.changeText(screen.getByLabelText('Note'), 'a')],
+  ])('can be canceled after an edit of the %s', async (_fieldName, editField) => {
+    const { dialogs } = await renderSavedReading();
+    dialogs.isConfirmed = false;
+    editField();
+
+    await pressControl('button', 'Close');
+
+    expect(screen).toHavePathname('/reading-editor');
+  });
+});
