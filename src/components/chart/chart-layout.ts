@@ -17,6 +17,7 @@ export type ChartLayout = {
 
 export const VALUE_LABEL_GAP = 9;
 const TIME_AXIS_HEIGHT = 22;
+const MIN_VALUE_TICK_SPACING = 19;
 const MIN_TIME_LABEL_GAP = 10;
 /** How far a label may reach into the padding to the left of the chart. */
 const MAX_LABEL_OVERHANG = 8;
@@ -26,6 +27,12 @@ const MAX_VALUE_LABEL_WIDTH_RATIO = 0.4;
 
 export function getLabelWidth(label: string): number {
   return Math.ceil(label.length * CHARACTER_WIDTH * TEXT_STYLES.scale.fontSize);
+}
+
+/** A low chart keeps every second tick. */
+function listFittingTickValues({ valueAxis: { tickValues } }: ChartPlot, height: number): number[] {
+  const isCrowded = tickValues.length * MIN_VALUE_TICK_SPACING > height - TIME_AXIS_HEIGHT;
+  return isCrowded ? tickValues.filter((_, tickIndex) => tickIndex % 2 === 0) : tickValues;
 }
 
 /** Empties each label that would touch the one before it or leave the chart. Its tick stays. */
@@ -48,7 +55,7 @@ export function createChartLayout(
   { width, height }: Pick<PlotFrame, 'width' | 'height'>,
 ): ChartLayout {
   const unit = getDisplayUnit(tracker);
-  const valueTicks = plot.valueAxis.tickValues.map((value) => ({
+  const valueTicks = listFittingTickValues(plot, height).map((value) => ({
     value,
     label: formatRulerLabel(value, unit, formatOptions),
   }));

@@ -35,7 +35,7 @@ export const TrackerChart = memo(function TrackerChart({
         frame={frame}
         color={tracker.color}
         isTrendShown={tracker.isTrendEnabled}
-        gridValues={plot.valueAxis.tickValues}
+        gridValues={layout.valueTicks.map((tick) => tick.value)}
       >
         {goal?.position === 'on-scale' && (
           <Rect

@@ -58,6 +58,11 @@ export const PeriodStatistics = memo(function PeriodStatistics({
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+  },
   container: { marginTop: 10, paddingTop: 9, paddingHorizontal: 2, borderTopWidth: 1 },
 });
