@@ -11,7 +11,9 @@ const READINGS = [
   buildReading({ takenAt: '2027-01-09T07:12:00Z', valueBase: 80 }),
 ];
 
-test('touching and holding the chart shows the value, date and note of a reading', async ({ page }) => {
+test('touching and holding the chart shows the value, date and note of a reading', async ({
+  page,
+}) => {
   await openTracker(page, { readings: READINGS });
 
   await startTouch(page.getByRole('img', { name: /^Chart/ }), HOLD_DURATION_MS);
@@ -24,7 +26,10 @@ test('touching and holding the chart shows the value, date and note of a reading
 test('sliding a held touch selects the next reading', async ({ page }) => {
   await openTracker(page, { readings: READINGS });
 
-  await dragByTouch(page.getByRole('img', { name: /^Chart/ }), { holdDurationMs: HOLD_DURATION_MS, deltaX: 120 });
+  await dragByTouch(page.getByRole('img', { name: /^Chart/ }), {
+    holdDurationMs: HOLD_DURATION_MS,
+    deltaX: 120,
+  });
 
   await expect(page.getByRole('button', { name: /^Selected reading/ })).toHaveAccessibleName(
     'Selected reading: 80 kilograms, Today, 07:12',
@@ -39,12 +44,16 @@ test('a swipe that starts on the chart scrolls the screen', async ({ page }) => 
   await expect(page.getByRole('radio', { name: 'All time' })).not.toBeInViewport();
 });
 
-test('scrolling to the end of the list reaches the oldest of five years of readings', async ({ page }) => {
+test('scrolling to the end of the list reaches the oldest of five years of readings', async ({
+  page,
+}) => {
   await openTracker(page);
   await page.mouse.move(200, 400);
 
   await expect(async () => {
     await page.mouse.wheel(0, 200_000);
-    await expect(page.getByRole('button', { name: /11 Jan 2022/ })).toBeInViewport({ timeout: 500 });
+    await expect(page.getByRole('button', { name: /11 Jan 2022/ })).toBeInViewport({
+      timeout: 500,
+    });
   }).toPass({ timeout: 30_000 });
 });

@@ -1,3 +1,5 @@
+import './jest/mock-scrollable-node';
+
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 

@@ -11,9 +11,17 @@ import { openApp } from '../support/open-app';
 import { WEIGHT_READINGS } from '../support/open-tracker';
 
 const CARD_SIZES: CardSize[] = ['small', 'small', 'large', 'wide'];
-const LONGEST_TRACKER = { name: 'Morning weight, bathroom scale', displayUnitId: 'stone-pound' } as const;
+const LONGEST_TRACKER = {
+  name: 'Morning weight, bathroom scale',
+  displayUnitId: 'stone-pound',
+} as const;
 
-async function openCards(page: Page, readings: Reading[], tracker: Partial<Tracker> = {}, route = '/'): Promise<void> {
+async function openCards(
+  page: Page,
+  readings: Reading[],
+  tracker: Partial<Tracker> = {},
+  route = '/',
+): Promise<void> {
   const state = buildState({
     trackers: [buildTracker({ id: 'weight', name: 'My weight', isTrendEnabled: true, ...tracker })],
     cards: CARD_SIZES.map((size, sortIndex) =>

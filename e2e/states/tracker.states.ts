@@ -87,3 +87,13 @@ test('large text', async ({ page }) => {
   await scrollToText(page, 'Lowest');
   await captureState(page, 'tracker-large-text-list');
 });
+
+test('category of a custom tracker', async ({ page }) => {
+  await openTracker(page, { route: '/', readings: [] });
+  await page.getByRole('button', { name: 'Add card' }).first().click();
+  await page.getByRole('radio', { name: 'Tracker', exact: true }).click();
+  await page.getByRole('button', { name: 'New tracker' }).click();
+  await page.getByRole('button', { name: 'Custom' }).click();
+  await page.getByRole('button', { name: /^Category/ }).click();
+  await captureState(page, 'tracker-category-picker');
+});

@@ -23,7 +23,7 @@ export function TrackerCategoryPicker({
   onClose,
 }: TrackerCategoryPickerProps): ReactElement {
   return (
-    <BottomSheet title="What do you measure?" isFullHeight onClose={onClose}>
+    <BottomSheet title="What do you measure?" onClose={onClose}>
       {(closeSheet) => (
         <ScreenScrollView>
           <ListSection>

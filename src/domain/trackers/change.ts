@@ -3,7 +3,6 @@ import type { FormatOptions } from '../numbers/format-options';
 import { MINUS_SIGN } from '../numbers/localize-number-text';
 import { MAX_SIGNIFICANT_DIGIT_COUNT } from '../units/field-texts';
 import { getDisplayText, getSpokenText, type FormattedQuantity } from '../units/formatted-quantity';
-
 import { formatDifference } from './format-tracker-value';
 import type { Measurement } from './reading';
 import type { TrackerUnit } from './tracker';

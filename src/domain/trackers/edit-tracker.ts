@@ -1,7 +1,6 @@
 import { getCategory } from '../units/category';
 import type { CategoryId } from '../units/category-id';
 import { getUnit, type UnitId } from '../units/units';
-
 import { createTracker, createTrackerInUnit, getDefaultTrackerName } from './create-tracker';
 import type { Tracker } from './tracker';
 import type { TrackerType } from './tracker-type';
