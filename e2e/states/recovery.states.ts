@@ -45,5 +45,11 @@ test('failed save', async ({ page }) => {
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await captureState(page, 'save-failed');
   await page.getByRole('button', { name: /^Oven/ }).click();
-  await captureState(page, 'save-failed-modal');
+  await captureState(page, 'save-failed-converter');
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page
+    .getByRole('button', { name: /^Add reading/ })
+    .first()
+    .click();
+  await captureState(page, 'save-failed-sheet');
 });

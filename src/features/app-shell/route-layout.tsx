@@ -1,5 +1,5 @@
 import { useIsFocused, type NativeStackNavigationOptions } from 'expo-router';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -19,28 +19,29 @@ export function RouteLayout({ presentation, children }: RouteLayoutProps): React
   const isFocused = useIsFocused();
   const hasSaveFailed = useAppSelector(selectHasSaveFailed);
   const insets = useSafeAreaInsets();
-  // The banner clears the status bar, so the screen below it must not.
-  const contentInsets = useMemo(
-    () => (hasSaveFailed ? { ...insets, top: 0 } : insets),
-    [hasSaveFailed, insets],
-  );
-  const isPageSheet = Platform.OS === 'ios' && presentation === 'modal';
+  const [bannerHeight, setBannerHeight] = useState(0);
+  // A page sheet starts below the status bar and ignores the top inset, so there the banner is
+  // laid out above the screen. Elsewhere it covers the top, and counts as part of the inset.
+  const isPageSheet = presentation === 'modal' && Platform.OS !== 'android';
+  const topInset = hasSaveFailed ? Math.max(insets.top, bannerHeight) : insets.top;
+  const contentInsets = useMemo(() => ({ ...insets, top: topInset }), [insets, topInset]);
 
   return (
-    <>
+    <SafeAreaInsetsContext value={contentInsets}>
       {hasSaveFailed && (
-        <SaveFailureBanner topInset={isPageSheet ? 0 : insets.top} isFocused={isFocused} />
-      )}
-      <SafeAreaInsetsContext value={contentInsets}>
-        <View style={styles.content}>
-          {children}
-          {isFocused && <ToastHost />}
+        <View
+          onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}
+          style={!isPageSheet && styles.overlay}
+        >
+          <SaveFailureBanner topInset={isPageSheet ? 0 : insets.top} isFocused={isFocused} />
         </View>
-      </SafeAreaInsetsContext>
-    </>
+      )}
+      {children}
+      {isFocused && <ToastHost />}
+    </SafeAreaInsetsContext>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1 },
+  overlay: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
 });

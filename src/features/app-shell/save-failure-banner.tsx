@@ -6,6 +6,7 @@ import { Button } from '@/components/button';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { showToast } from '@/components/toast/show-toast';
+import { useIsShortWindow } from '@/components/use-window-layout';
 import { flushPendingWrites } from '@/store/flush-pending-writes';
 import { useAppDispatch } from '@/store/store-hooks';
 import { getTintColor } from '@/theme/get-tint-color';
@@ -14,8 +15,8 @@ import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/theme/text-styles';
 import { useTheme } from '@/theme/use-theme';
 
 const TITLE = 'Changes not saved';
-const ADVICE = 'Free up space on this phone.';
-const SPOKEN_MESSAGE = `${TITLE}. ${ADVICE}`;
+const ADVICE = 'Free up some space.';
+const MESSAGE = `${TITLE}. ${ADVICE}`;
 
 type SaveFailureBannerProps = {
   topInset: number;
@@ -25,11 +26,12 @@ type SaveFailureBannerProps = {
 
 export function SaveFailureBanner({ topInset, isFocused }: SaveFailureBannerProps): ReactElement {
   const theme = useTheme();
+  const isShortWindow = useIsShortWindow();
   const dispatch = useAppDispatch();
 
   useEffect(() => {
     if (isFocused) {
-      AccessibilityInfo.announceForAccessibility(SPOKEN_MESSAGE);
+      AccessibilityInfo.announceForAccessibility(MESSAGE);
     }
   }, [isFocused]);
 
@@ -38,19 +40,32 @@ export function SaveFailureBanner({ topInset, isFocused }: SaveFailureBannerProp
     showToast({ message: isSaved ? 'Changes saved' : 'Still can’t save', isError: !isSaved });
   }
 
+  const bannerStyle = [
+    styles.banner,
+    { paddingTop: topInset, backgroundColor: getTintColor(theme, 'danger') },
+  ];
+
+  // A keypad leaves room for one line only. The write is retried without the button too.
+  if (isShortWindow) {
+    return (
+      <View
+        accessible
+        role="alert"
+        aria-label={MESSAGE}
+        style={[bannerStyle, styles.compactBanner]}
+      >
+        <Icon icon={TriangleAlert} size={14} color="danger" />
+        <Text variant="caption" color="danger" allowFontScaling={false} style={styles.compactText}>
+          {MESSAGE}
+        </Text>
+      </View>
+    );
+  }
+
   return (
-    <View
-      style={[
-        styles.banner,
-        {
-          paddingTop: topInset,
-          backgroundColor: getTintColor(theme, 'danger'),
-          borderColor: theme.colors.border,
-        },
-      ]}
-    >
+    <View style={bannerStyle}>
       <Icon icon={TriangleAlert} color="danger" />
-      <View accessible role="alert" aria-label={SPOKEN_MESSAGE} style={styles.texts}>
+      <View accessible role="alert" aria-label={MESSAGE} style={styles.texts}>
         <Text variant="control" color="danger" maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE}>
           {TITLE}
         </Text>
@@ -70,7 +85,8 @@ const styles = StyleSheet.create({
     gap: 12,
     paddingLeft: SCREEN_MARGIN,
     paddingRight: SCREEN_MARGIN / 2,
-    borderBottomWidth: 1,
   },
+  compactBanner: { justifyContent: 'center', gap: 6 },
+  compactText: { paddingVertical: 2 },
   texts: { flex: 1, paddingVertical: 5 },
 });
