@@ -16,6 +16,9 @@ const LABELS: Record<RecordKind, string> = {
   reading: 'Readings',
 };
 
+/** The longest label then fits half of the narrowest screen. */
+const MAX_LABEL_FONT_SCALE = 1.6;
+
 type RecordCountGridProps = { counts: RecordCounts; separators: Separators };
 
 /** A row of a `ListSection` that shows how much data there is. */
@@ -30,7 +33,7 @@ export function RecordCountGrid({ counts, separators }: RecordCountGridProps): R
           accessible
           aria-label={formatCount(counts[kind], kind, separators)}
         >
-          <Text variant="caption" color="textMuted">
+          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
             {LABELS[kind]}
           </Text>
           <Text variant="title">{localizeNumberText(String(counts[kind]), separators)}</Text>

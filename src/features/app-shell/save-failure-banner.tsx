@@ -55,7 +55,7 @@ export function SaveFailureBanner({ topInset, isFocused }: SaveFailureBannerProp
         style={[bannerStyle, styles.compactBanner]}
       >
         <Icon icon={TriangleAlert} size={14} color="danger" />
-        <Text variant="caption" color="danger" allowFontScaling={false} style={styles.compactText}>
+        <Text variant="caption" color="danger" allowFontScaling={false}>
           {MESSAGE}
         </Text>
       </View>
@@ -87,6 +87,5 @@ const styles = StyleSheet.create({
     paddingRight: SCREEN_MARGIN / 2,
   },
   compactBanner: { justifyContent: 'center', gap: 6 },
-  compactText: { paddingVertical: 2 },
   texts: { flex: 1, paddingVertical: 5 },
 });
