@@ -83,6 +83,25 @@ test('a damaged reading costs only itself', async () => {
   });
 });
 
+test('a damaged tracker name costs only itself', async () => {
+  const result = await loadWithEntries({
+    'tracker:a': ENTRIES['tracker:a'].replace('"Weight"', '7'),
+  });
+
+  expect(result.validState).toEqual({
+    ...STATE,
+    trackers: [{ ...STATE.trackers[0], name: 'Recovered tracker' }, STATE.trackers[1]],
+  });
+});
+
+test('does not guess the category of a tracker whose unit contradicts it', async () => {
+  const result = await loadWithEntries({
+    'tracker:a': ENTRIES['tracker:a'].replace('kilogram', 'meter'),
+  });
+
+  expect(result.validState.trackers).toEqual([STATE.trackers[1]]);
+});
+
 test('a damaged card costs only itself', async () => {
   const result = await loadWithEntries({ main: ENTRIES.main.replace('"pound"', '"poun"') });
 

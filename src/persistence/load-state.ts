@@ -44,7 +44,7 @@ function parseContents(contentsByKey: Map<string, JsonObject>): Omit<StorageDama
   for (const key of [...contentsByKey.keys()].filter(isTrackerKey)) {
     const { output, issues } = parseTrackerDocument(contentsByKey.get(key));
     if (output === null || getTrackerKey(output.tracker.id) !== key) {
-      issuesByKey.set(key, [{ recordKind: 'tracker', cause: 'invalid' }]);
+      issuesByKey.set(key, [{ recordKind: 'tracker', cause: 'unreadable' }]);
       continue;
     }
     trackerDocuments.push(output);

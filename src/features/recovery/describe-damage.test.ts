@@ -4,8 +4,9 @@ import { describeDamage } from './describe-damage';
 
 test.each([
   ['2 readings', ['reading', 'reading'], 'invalid'],
-  ['1 card and 1 tracker with its readings', ['tracker', 'card'], 'invalid'],
-  ['2 trackers with their readings', ['tracker', 'tracker'], 'invalid'],
+  ['1 card and 1 tracker with its readings', ['tracker', 'card'], 'unreadable'],
+  ['2 trackers with their readings', ['tracker', 'tracker'], 'unreadable'],
+  ['some tracker settings', ['tracker'], 'invalid'],
   ['some readings', ['reading'], 'missing-list'],
   [
     'your settings, your dashboards and your cards',

@@ -3,6 +3,15 @@ import { formatCount } from '@/domain/numbers/format-count';
 import type { Separators } from '@/domain/numbers/format-options';
 import type { ValidationIssue } from '@/persistence/validation/validation-issue';
 
+function describeTrackers(issues: readonly ValidationIssue[], separators: Separators): string {
+  const lostCount = issues.filter(({ cause }) => cause === 'unreadable').length;
+  if (lostCount === 0) {
+    return 'some tracker settings';
+  }
+  const countText = formatCount(lostCount, 'tracker', separators);
+  return `${countText} with ${lostCount === 1 ? 'its' : 'their'} readings`;
+}
+
 function describeRecords(
   kind: ValidationIssue['recordKind'],
   issues: readonly ValidationIssue[],
@@ -14,11 +23,9 @@ function describeRecords(
   if (issues.some(({ cause }) => cause === 'missing-list')) {
     return kind === 'reading' ? 'some readings' : `your ${kind}s`;
   }
-  const countText = formatCount(issues.length, kind, separators);
-  if (kind === 'tracker') {
-    return `${countText} with ${issues.length === 1 ? 'its' : 'their'} readings`;
-  }
-  return countText;
+  return kind === 'tracker'
+    ? describeTrackers(issues, separators)
+    : formatCount(issues.length, kind, separators);
 }
 
 /** Names what is lost: "1 reading", or "2 cards and 1 tracker with its readings". */

@@ -27,17 +27,19 @@ export function parseRecords<Output extends { id: string }>(
   if (!Array.isArray(input)) {
     return { output: [], issues: [{ recordKind, cause: 'missing-list' }] };
   }
-  const recordsById = new Map<string, Output>();
+  const records: Output[] = [];
+  const ids = new Set<string>();
   const issues: ValidationIssue[] = [];
   for (const item of input) {
     const result = parseItem(item);
     if (result.issue !== undefined) {
       issues.push({ recordKind, ...result.issue });
-    } else if (recordsById.has(result.record.id)) {
+    } else if (ids.has(result.record.id)) {
       issues.push({ recordKind, cause: 'duplicate-id' });
     } else {
-      recordsById.set(result.record.id, result.record);
+      ids.add(result.record.id);
+      records.push(result.record);
     }
   }
-  return { output: [...recordsById.values()], issues };
+  return { output: records, issues };
 }

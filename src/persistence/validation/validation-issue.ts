@@ -2,7 +2,8 @@ import type { RecordKind } from '@/domain/backup/record-counts';
 
 export type ValidationIssue = {
   recordKind: RecordKind | 'settings';
-  cause: 'invalid' | 'duplicate-id' | 'broken-reference' | 'missing-list';
+  /** "unreadable" is a tracker's key that is lost whole, with its readings. */
+  cause: 'invalid' | 'unreadable' | 'duplicate-id' | 'broken-reference' | 'missing-list';
   /** The property at fault, where there is one. */
   field?: string;
 };
