@@ -1,20 +1,21 @@
 // The network is blocked in every screen test, so each of checks 1 to 11 also runs offline.
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { dragRuler, selectPickerOption } from '@testing/converter-actions';
+import { TICK_SPACING } from '@/components/ruler/ruler-metrics';
 import {
   chooseCardMenuItem,
+  chooseOption,
   dropCard,
   getCard,
   getCardLabels,
   pressButton,
 } from '@testing/dashboard-screen';
+import { dragPanGesture } from '@testing/gestures';
 import { takeNetworkCalls } from '@testing/network-guard';
 import { pickDateTime } from '@testing/pick-date-time';
 import { pressKeys } from '@testing/press-keys';
 import { renderApp, restartApp } from '@testing/render-app';
 import { readStoredState } from '@testing/stored-state';
-import { pressControl } from '@testing/tracker-screen';
 
 async function pressButtons(...names: (string | RegExp)[]) {
   for (const name of names) {
@@ -46,7 +47,8 @@ describe('acceptance check 12: offline', () => {
     await pressButtons('Add card', 'Length', 'Choose units', 'Choose size', 'Add card');
     fireEvent.press(getCard('Length'));
     pressKeys('5→11');
-    await selectPickerOption(/^To unit/, 'Metres');
+    await pressButton(/^To unit/);
+    await chooseOption('Metres');
     await pressButton('Close');
     await restartApp(services);
 
@@ -58,7 +60,7 @@ describe('acceptance check 12: offline', () => {
     await renderApp();
 
     await createDashboard('Everyday');
-    await dragRuler('Kilograms ruler', 3);
+    await dragPanGesture('Kilograms ruler', { translationX: -3 * TICK_SPACING });
     await chooseCardMenuItem('Weight', 'Duplicate');
     await pressButton('Edit');
     await dropCard(3, 0);
@@ -72,11 +74,12 @@ describe('acceptance check 12: offline', () => {
     await createDashboard('Fitness');
     await pressButton(/^Weight: /);
 
-    await selectPickerOption(/^Display unit/, 'Kilograms');
-    await addReading('81', new Date(2027, 0, 1));
+    await addReading('12→10', new Date(2027, 0, 1));
+    await pressButton(/^Display unit/);
+    await chooseOption('Kilograms');
     await addReading('80', new Date(2027, 0, 4));
     await addReading('79', new Date(2027, 0, 8));
-    await pressControl('switch', 'Projection');
+    fireEvent.press(screen.getByRole('switch', { name: 'Projection' }));
     expect(screen.getByText('Estimate only, not medical advice')).toBeOnTheScreen();
     await pressButtons('Tracker menu', 'Delete tracker');
 

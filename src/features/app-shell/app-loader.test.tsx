@@ -2,6 +2,7 @@ import * as SplashScreen from 'expo-splash-screen';
 
 import { changeAppState } from '@testing/app-state';
 import { buildConverterCard, buildState } from '@testing/builders';
+import { pressButton } from '@testing/dashboard-screen';
 import { createFakeServices } from '@testing/fake-services';
 import { createFakeStorage } from '@testing/fakes/fake-storage';
 import { pressKeys } from '@testing/press-keys';
@@ -34,7 +35,8 @@ test.each(['inactive', 'background'] as const)(
   'saves typing when the app becomes %s',
   async (status) => {
     const state = buildState({ cards: [buildConverterCard()] });
-    const services = await renderAppWithState(state, { initialUrl: '/converter/card-1' });
+    const services = await renderAppWithState(state);
+    await pressButton(/^Weight: /);
 
     pressKeys('75');
     await changeAppState(status);

@@ -3,6 +3,7 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { createBackupFile } from '@/persistence/create-backup-file';
 import { advanceTime } from '@testing/advance-time';
 import { buildDashboard, buildReading, buildState, buildTracker } from '@testing/builders';
+import { pressButton } from '@testing/dashboard-screen';
 import { readStoredState, renderAppWithState } from '@testing/stored-state';
 
 const STATE = buildState({ trackers: [buildTracker()], readings: [buildReading()] });
@@ -12,10 +13,6 @@ const BACKUP = buildState({
   readings: ['a', 'b'].map((id) => buildReading({ id, trackerId: 'imported' })),
 });
 const BACKUP_TEXT = createBackupFile(BACKUP, new Date('2027-01-08T18:00:00Z')).text;
-
-function pressButton(name: string) {
-  return userEvent.press(screen.getByRole('button', { name }));
-}
 
 async function chooseFile(services, content: string | Uint8Array) {
   services.files.queuePickedFile('backup.json', content);

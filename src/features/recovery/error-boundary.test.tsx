@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { parseBackup } from '@/persistence/parse-backup';
 import { buildReading, buildState, buildTracker } from '@testing/builders';
+import { pressButton } from '@testing/dashboard-screen';
 import { createFakeLocale, createFakeServices } from '@testing/fake-services';
 import { renderAppWithState } from '@testing/stored-state';
 
@@ -12,10 +13,6 @@ function renderWithFailingSettings(initialUrl: string) {
   jest.spyOn(console, 'error').mockImplementation();
   const locale = createFakeLocale({ decimalSeparator: Symbol('not convertible to a string') });
   return renderAppWithState(STATE, { services: createFakeServices({ locale }), initialUrl });
-}
-
-function pressButton(name: string) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 test('shows an error screen when a screen fails to render', async () => {

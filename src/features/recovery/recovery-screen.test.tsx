@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createStorageEntries } from '@/persistence/storage-entries';
 import { buildReading, buildState, buildTracker } from '@testing/builders';
+import { pressButton } from '@testing/dashboard-screen';
 import { createFakeServices } from '@testing/fake-services';
 import { createFakeStorage } from '@testing/fakes/fake-storage';
 import { renderApp, restartApp } from '@testing/render-app';
@@ -17,10 +18,6 @@ const DAMAGED_ENTRIES = createStorageEntries(
 
 function renderWithEntries(entries = DAMAGED_ENTRIES) {
   return renderApp({ services: createFakeServices({ storage: createFakeStorage(entries) }) });
-}
-
-function pressButton(name: string) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 test('names what is damaged', async () => {
