@@ -1,5 +1,3 @@
-import './jest/mock-scrollable-node';
-
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 
