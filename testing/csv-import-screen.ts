@@ -1,5 +1,3 @@
-import './jest/mock-scrollable-node';
-
 import { screen, userEvent } from '@testing-library/react-native';
 
 import type { Reading } from '@/domain/trackers/reading';

@@ -1,5 +1,3 @@
-import './jest/mock-scrollable-node';
-
 import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
 import Sortable from 'react-native-sortables';
 import type { ReactTestInstance } from 'react-test-renderer';

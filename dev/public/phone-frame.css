@@ -85,12 +85,23 @@ textarea {
   pointer-events: none;
 }
 
-/* Gesture Handler blocks all browser panning. On a phone, a vertical drag on the ruler scrolls. */
-[role='slider'] * {
+/* Gesture Handler blocks all browser panning. On a phone, a vertical drag on these scrolls. */
+[role='slider'] *,
+[role='img'] {
   touch-action: pan-y !important;
 }
 
 /* A Modal covers the status bar, for which a browser reports no inset. */
 [role='dialog'] [aria-modal='true'] {
   margin-top: var(--status-bar-height);
+}
+
+/* On a phone, a multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
+/* On a phone, nested text of another size leaves the line's height as it is. */
+div[dir='auto'] > span {
+  line-height: 0;
 }

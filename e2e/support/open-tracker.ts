@@ -24,12 +24,6 @@ export const RUN_TIME_TRACKER = {
   color: 'time',
 } as const;
 
-/** On a phone, a multiline input grows with its text, and a swipe on the chart scrolls. */
-const PHONE_BEHAVIOR_CSS = `
-  textarea { field-sizing: content; }
-  [role='img'] { touch-action: pan-y !important; }
-`;
-
 /** Opens the app with one tracker, whose id is "tracker-1". */
 export async function openTracker(
   page: Page,
@@ -40,5 +34,4 @@ export async function openTracker(
     readings: readings.map((reading) => ({ ...reading, trackerId: 'tracker-1' })),
   });
   await openApp(page, { route, storageEntries: createStorageEntries(state) });
-  await page.addStyleTag({ content: PHONE_BEHAVIOR_CSS });
 }

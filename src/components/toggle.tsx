@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
+import { applyOpacity } from '@/theme/apply-opacity';
 import { ANIMATION_DURATION_MS, MIN_TOUCH_SIZE, PILL_RADIUS } from '@/theme/metrics';
-import type { ColorName } from '@/theme/themes';
+import { LIGHT_THEME, type ColorName } from '@/theme/themes';
 import { useTheme } from '@/theme/use-theme';
 
 import { Touchable } from './touchable';
@@ -17,6 +18,7 @@ type ToggleProps = {
 };
 
 const TRACK_WIDTH = 50;
+const OFF_TRACK_OPACITY = 0.5;
 const TRACK_PADDING = 3;
 const THUMB_SIZE = 24;
 const THUMB_TRAVEL = TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING;
@@ -28,7 +30,7 @@ export function Toggle({
   color = 'accent',
   isDisabled = false,
 }: ToggleProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, shadows } = useTheme();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: ANIMATION_DURATION_MS }) },
@@ -43,11 +45,20 @@ export function Toggle({
       onPress={() => onChange(!isOn)}
       style={styles.target}
     >
-      <View style={[styles.track, { backgroundColor: isOn ? colors[color] : colors.border }]}>
+      <View
+        style={[
+          styles.track,
+          {
+            backgroundColor: isOn
+              ? colors[color]
+              : applyOpacity(colors.textMuted, OFF_TRACK_OPACITY),
+          },
+        ]}
+      >
         <Animated.View
           style={[
             styles.thumb,
-            { backgroundColor: isOn ? colors.surface : colors.textMuted },
+            { backgroundColor: LIGHT_THEME.colors.surface, boxShadow: shadows.floating },
             thumbStyle,
           ]}
         />

@@ -6,6 +6,7 @@ import { SCREEN_MARGIN } from '@/theme/metrics';
 import { useTheme } from '@/theme/use-theme';
 
 import { useBottomInset } from '../use-window-layout';
+import { ScrollEdgeFade } from './scroll-edge-fade';
 
 const VERTICAL_PADDING = 10;
 
@@ -18,6 +19,7 @@ export function ActionBar({ children }: { children: ReactNode }): ReactElement {
       offset={{ opened: bottomInset - VERTICAL_PADDING }}
       style={[styles.bar, { paddingBottom: bottomInset, backgroundColor: colors.background }]}
     >
+      <ScrollEdgeFade />
       {children}
     </KeyboardStickyView>
   );

@@ -1,18 +1,15 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ScrollEdgeFade } from '@/components/screen/scroll-edge-fade';
 import { useBottomInset } from '@/components/use-window-layout';
-import { applyOpacity } from '@/theme/apply-opacity';
-import { GRID_GAP, SCREEN_MARGIN } from '@/theme/metrics';
-import { useTheme } from '@/theme/use-theme';
+import { SCREEN_MARGIN } from '@/theme/metrics';
 
-/** A row of controls below the grid. Cards fade out as they scroll under it. */
+/** A row of controls below the grid. */
 export function Toolbar({ children }: { children: ReactNode }): ReactElement {
-  const { background } = useTheme().colors;
   return (
     <View style={[styles.toolbar, { paddingBottom: useBottomInset() }]}>
-      <LinearGradient colors={[applyOpacity(background, 0), background]} style={styles.fade} />
+      <ScrollEdgeFade />
       {children}
     </View>
   );
@@ -25,13 +22,5 @@ const styles = StyleSheet.create({
     gap: 10,
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: 6,
-  },
-  fade: {
-    position: 'absolute',
-    top: -GRID_GAP,
-    left: 0,
-    right: 0,
-    height: GRID_GAP,
-    pointerEvents: 'none',
   },
 });
