@@ -5,6 +5,7 @@ import Sortable from 'react-native-sortables';
 
 import { SORTABLE_PROPS } from '@/components/sortable-props';
 import { Surface } from '@/components/surface';
+import { useStableCallback } from '@/components/use-stable-callback';
 import type { Dashboard } from '@/domain/dashboards/dashboard';
 import { useHaptics } from '@/hooks/use-haptics';
 import { moveDashboard } from '@/store/dashboards-slice';
@@ -26,6 +27,7 @@ export function DashboardList({
 }: DashboardListProps): ReactElement {
   const dispatch = useAppDispatch();
   const playHaptic = useHaptics();
+  const handleSelect = useStableCallback(onSelect);
   const scrollViewRef = useAnimatedRef<ScrollView>();
   return (
     <Animated.ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
@@ -42,7 +44,7 @@ export function DashboardList({
               dashboard={item}
               dashboardCount={dashboards.length}
               isEditing={isEditing}
-              onPress={() => onSelect(item.id)}
+              onSelect={handleSelect}
             />
           )}
           onDragStart={() => playHaptic('drag-start')}

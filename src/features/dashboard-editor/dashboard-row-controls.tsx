@@ -13,7 +13,8 @@ import { flushPendingWrites } from '@/store/flush-pending-writes';
 import { useAppDispatch } from '@/store/store-hooks';
 import { MIN_TOUCH_SIZE } from '@/theme/metrics';
 
-import { formatCardCount } from './format-card-count';
+import { formatCount } from '@/domain/numbers/format-count';
+import { useLocale } from '@/hooks/use-locale';
 
 type DashboardRowControlsProps = {
   dashboard: Dashboard;
@@ -29,6 +30,7 @@ export function DashboardRowControls({
 }: DashboardRowControlsProps): ReactElement {
   const { dialogs } = useServices();
   const dispatch = useAppDispatch();
+  const locale = useLocale();
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await dialogs.requestConfirmation({
@@ -36,7 +38,7 @@ export function DashboardRowControls({
       message:
         cardCount === 0
           ? 'It has no cards.'
-          : `This also deletes its ${formatCardCount(cardCount)}. Your trackers and their readings are kept.`,
+          : `This also deletes its ${formatCount(cardCount, 'card', locale)}. Your trackers and their readings are kept.`,
       confirmLabel: 'Delete',
       cancelLabel: 'Cancel',
     });

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { createMoveActions, getAccessibilityActionProps } from '@/components/accessibility-actions';
@@ -16,30 +16,32 @@ import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/theme/text-styles';
 import { useTheme } from '@/theme/use-theme';
 
 import { DashboardRowControls } from './dashboard-row-controls';
-import { formatCardCount } from './format-card-count';
+import { formatCount } from '@/domain/numbers/format-count';
+import { useLocale } from '@/hooks/use-locale';
 import { SymbolBadge } from './symbol-badge';
 
 type DashboardRowProps = {
   dashboard: Dashboard;
   dashboardCount: number;
   isEditing: boolean;
-  onPress: () => void;
+  onSelect: (dashboardId: string) => void;
 };
 
 /** Makes the name as large as body text at 200%. Any larger, and single words would wrap. */
 const MAX_NAME_FONT_SCALE = 1.7;
 
-export function DashboardRow({
+export const DashboardRow = memo(function DashboardRow({
   dashboard,
   dashboardCount,
   isEditing,
-  onPress,
+  onSelect,
 }: DashboardRowProps): ReactElement {
   const { colors } = useTheme();
   const dispatch = useAppDispatch();
+  const locale = useLocale();
   const isActive = useAppSelector((state) => selectActiveDashboardId(state) === dashboard.id);
   const cardCount = useAppSelector((state) => selectCardCount(state, dashboard.id));
-  const subtitle = cardCount === 0 ? 'No cards' : formatCardCount(cardCount);
+  const subtitle = cardCount === 0 ? 'No cards' : formatCount(cardCount, 'card', locale);
   const maxFontScale = isEditing ? MAX_FIXED_LAYOUT_FONT_SCALE : MAX_NAME_FONT_SCALE;
   const moveActions = createMoveActions(dashboard.sortIndex, dashboardCount, (toIndex) =>
     dispatch(moveDashboard({ dashboardId: dashboard.id, toIndex })),
@@ -51,7 +53,7 @@ export function DashboardRow({
         {...getAccessibilityActionProps(moveActions)}
         aria-label={isEditing ? `Edit ${dashboard.name}` : `${dashboard.name}, ${subtitle}`}
         aria-selected={isActive}
-        onPress={onPress}
+        onPress={() => onSelect(dashboard.id)}
         style={styles.target}
       >
         <SymbolBadge symbol={dashboard.symbol} isSelected={isActive} />
@@ -81,7 +83,7 @@ export function DashboardRow({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: 4, borderRadius: CARD_RADIUS },

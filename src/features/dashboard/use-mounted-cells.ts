@@ -1,15 +1,19 @@
 import { useEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { GridCell } from './use-grid-cells';
 
 /** Long enough for the frame with the previous batch to be drawn. */
 const BATCH_DELAY_MS = 32;
+/** An estimate, since the first render comes before any layout event. */
+const HEADER_AND_TOOLBAR_HEIGHT = 128;
 
 /** Returns the cells of the first screen at once, then one more screen of them at a time. */
 export function useMountedCells(cells: GridCell[]): GridCell[] {
-  const windowHeight = useWindowDimensions().height;
-  const [mountedHeight, setMountedHeight] = useState(windowHeight);
+  const { top, bottom } = useSafeAreaInsets();
+  const viewportHeight = useWindowDimensions().height - top - bottom - HEADER_AND_TOOLBAR_HEIGHT;
+  const [mountedHeight, setMountedHeight] = useState(viewportHeight);
   const mountedCells = cells.filter((cell) => cell.top < mountedHeight);
   const isComplete = mountedCells.length === cells.length;
 
@@ -22,10 +26,10 @@ export function useMountedCells(cells: GridCell[]): GridCell[] {
     if (isComplete) {
       return undefined;
     }
-    const nextHeight = mountedHeight + windowHeight;
+    const nextHeight = mountedHeight + viewportHeight;
     const timeoutId = setTimeout(() => setMountedHeight(nextHeight), BATCH_DELAY_MS);
     return () => clearTimeout(timeoutId);
-  }, [isComplete, mountedHeight, windowHeight]);
+  }, [isComplete, mountedHeight, viewportHeight]);
 
   return mountedCells;
 }

@@ -1,3 +1,0 @@
-export function formatCardCount(cardCount: number): string {
-  return cardCount === 1 ? '1 card' : `${cardCount} cards`;
-}
