@@ -11,9 +11,10 @@ import { dragByTouch, startTouch } from './support/touch';
 
 const HOLD_DURATION_MS = 700;
 
-function openDashboard(page: Page, sizes: CardSize[]) {
+async function openDashboard(page: Page, sizes: CardSize[]) {
   const state = buildState({ cards: buildNumberedCards(sizes) });
-  return openApp(page, { storageEntries: createStorageEntries(state) });
+  await openApp(page, { storageEntries: createStorageEntries(state) });
+  await expect(page.getByTestId('dashboard-card')).toHaveCount(sizes.length);
 }
 
 function getTitles(page: Page) {
