@@ -7,14 +7,13 @@ import Sortable from 'react-native-sortables';
 import { Icon } from '@/components/icon';
 import { IconButton } from '@/components/icon-button';
 import type { Dashboard } from '@/domain/dashboards/dashboard';
+import { formatCount } from '@/domain/numbers/format-count';
+import { useLocale } from '@/hooks/use-locale';
 import { useServices } from '@/services/use-services';
 import { deleteDashboard } from '@/store/dashboard-thunks';
 import { flushPendingWrites } from '@/store/flush-pending-writes';
 import { useAppDispatch } from '@/store/store-hooks';
 import { MIN_TOUCH_SIZE } from '@/theme/metrics';
-
-import { formatCount } from '@/domain/numbers/format-count';
-import { useLocale } from '@/hooks/use-locale';
 
 type DashboardRowControlsProps = {
   dashboard: Dashboard;

@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { createMoveActions, getAccessibilityActionProps } from '@/components/accessibility-actions';
 import { Icon } from '@/components/icon';
-import { ListSeparator } from '@/components/list/list-separator';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import type { Dashboard } from '@/domain/dashboards/dashboard';
+import { formatCount } from '@/domain/numbers/format-count';
+import { useLocale } from '@/hooks/use-locale';
 import { selectCardCount } from '@/store/cards-slice';
 import { moveDashboard, selectActiveDashboardId } from '@/store/dashboards-slice';
 import { useAppDispatch, useAppSelector } from '@/store/store-hooks';
@@ -16,8 +17,7 @@ import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/theme/text-styles';
 import { useTheme } from '@/theme/use-theme';
 
 import { DashboardRowControls } from './dashboard-row-controls';
-import { formatCount } from '@/domain/numbers/format-count';
-import { useLocale } from '@/hooks/use-locale';
+import { RowEdges } from './row-edges';
 import { SymbolBadge } from './symbol-badge';
 
 type DashboardRowProps = {
@@ -76,11 +76,7 @@ export const DashboardRow = memo(function DashboardRow({
           isOnlyDashboard={dashboardCount === 1}
         />
       )}
-      {dashboard.sortIndex > 0 && (
-        <View style={styles.separator}>
-          <ListSeparator />
-        </View>
-      )}
+      <RowEdges hasSeparator={dashboard.sortIndex > 0} />
     </View>
   );
 });
@@ -97,5 +93,4 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   checkmark: { width: 32 },
-  separator: { position: 'absolute', top: 0, left: 0, right: 0 },
 });
