@@ -5,6 +5,7 @@ import { createStorageEntries } from '@/persistence/storage-entries';
 
 import { createDemoState } from './demo-data/create-demo-state';
 import { emulateFontScale, emulateWindowDimensions } from './emulate-display';
+import { emulateLongPress } from './emulate-long-press';
 import { createBrowserServices } from './services/create-browser-services';
 
 /** Starts the app with browser services. docs/testing.md lists the URL parameters. */
@@ -19,6 +20,7 @@ export async function startPreview(): Promise<void> {
   }
   emulateWindowDimensions(fontScale);
   emulateFontScale(fontScale);
+  emulateLongPress();
   window.isStorageFull = searchParams.has('storageFull');
   registerRootComponent(createApp(services));
 }

@@ -105,3 +105,8 @@ textarea {
 div[dir='auto'] > span {
   line-height: 0;
 }
+
+/* React Native's default. */
+svg {
+  flex-shrink: 0;
+}

@@ -24,7 +24,7 @@ type CardFrameProps = CardInteraction & {
   controls?: ReactNode;
 };
 
-const LONG_PRESS_DELAY_MS = 350;
+export const LONG_PRESS_DELAY_MS = 350;
 
 export function CardFrame({
   size,

@@ -9,7 +9,8 @@ import { getUnit, type UnitId } from '@/domain/units/units';
 
 import { ConversionRuler } from '../ruler/conversion-ruler';
 import { CardFrame, type CardInteraction } from './card-frame';
-import { ConverterCardContent, type CardQuantity } from './converter-card-content';
+import { ConverterCardContent } from './converter-card-content';
+import type { CardQuantity } from './converter-card-values';
 import { useCardDimensions } from './use-card-dimensions';
 
 type ConverterCardViewProps = CardInteraction & {

@@ -13,22 +13,22 @@ type ConverterLayout = {
   swapDiameter: number;
 };
 
-/** The height between the system bars of a 320 × 568 phone and of a 390 × 844 phone. */
-const SAFE_HEIGHT_RANGE = [536, 763];
+/** Between the system bars: 320 × 568 with the failed-save banner, 320 × 568, and 390 × 844. */
+const SAFE_HEIGHTS = [490, 536, 763];
 
 /** Sizes that let the whole converter fit the window, with no scrolling. */
 export function useConverterLayout(): ConverterLayout {
   const safeHeight = useWindowDimensions().height - useSafeAreaInsets().top - useBottomInset();
 
-  function scaleWithHeight(smallest: number, largest: number): number {
-    return Math.floor(interpolate(safeHeight, SAFE_HEIGHT_RANGE, [smallest, largest], 'clamp'));
+  function scaleWithHeight(...sizes: [number, number, number]): number {
+    return Math.floor(interpolate(safeHeight, SAFE_HEIGHTS, sizes, 'clamp'));
   }
 
   return {
-    keyHeight: scaleWithHeight(MIN_TOUCH_SIZE, 66),
-    valueFontSize: scaleWithHeight(38, 56),
-    sectionGap: scaleWithHeight(8, 18),
-    panelPadding: scaleWithHeight(5, 12),
-    swapDiameter: scaleWithHeight(32, 42),
+    keyHeight: scaleWithHeight(MIN_TOUCH_SIZE, MIN_TOUCH_SIZE, 66),
+    valueFontSize: scaleWithHeight(28, 38, 56),
+    sectionGap: scaleWithHeight(4, 8, 18),
+    panelPadding: scaleWithHeight(0, 5, 12),
+    swapDiameter: scaleWithHeight(28, 32, 42),
   };
 }
