@@ -1,9 +1,7 @@
-import { nanoid } from '@reduxjs/toolkit';
-
 import type { CardContent } from '@/domain/dashboards/card';
 import { createTemplateConversion, isTemplateTrackerCard } from '@/domain/dashboards/template-card';
 import type { Template } from '@/domain/dashboards/templates';
-import { createTracker } from '@/domain/trackers/create-tracker';
+import { createTrackerDraft } from '@/domain/trackers/create-tracker';
 import { MAX_TRACKER_COUNT } from '@/domain/trackers/tracker';
 import type { TrackerType } from '@/domain/trackers/tracker-type';
 
@@ -29,8 +27,7 @@ function findOrCreateTracker(type: TrackerType, regionCode: string): AppThunk<st
     if (existingTracker !== undefined) {
       return existingTracker.id;
     }
-    const createdAt = new Date().toISOString();
-    const tracker = createTracker({ id: nanoid(), type, regionCode, createdAt });
+    const tracker = createTrackerDraft(type, regionCode);
     dispatch(addTracker(tracker));
     return tracker.id;
   };

@@ -1,3 +1,5 @@
+import { nanoid } from '@reduxjs/toolkit';
+
 import { getUnit, type UnitId } from '../units/units';
 import type { Tracker, TrackerUnit } from './tracker';
 import { TRACKER_TYPE_NAMES, type TrackerType } from './tracker-type';
@@ -65,4 +67,9 @@ export function createTrackerInUnit(
 export function createTracker(request: TrackerRequest): Tracker {
   const unitIds = UNIT_IDS_BY_REGION_CODE[request.regionCode] ?? METRIC_UNIT_IDS;
   return createTrackerInUnit(request, request.type === 'custom' ? null : unitIds[request.type]);
+}
+
+/** Like `createTracker`, with a random `id` and the current time as `createdAt`. */
+export function createTrackerDraft(type: TrackerType, regionCode: string): Tracker {
+  return createTracker({ id: nanoid(), type, regionCode, createdAt: new Date().toISOString() });
 }

@@ -5,6 +5,7 @@ import type { TrackerType } from './tracker-type';
 export const MAX_TRACKER_COUNT = 100;
 export const MAX_TRACKER_NAME_LENGTH = 30;
 export const MAX_UNIT_LABEL_LENGTH = 12;
+export const TRACKER_LIMIT_MESSAGE = `You can have up to ${MAX_TRACKER_COUNT} trackers. Delete one to make another.`;
 
 export const PROJECTION_HORIZONS = ['2w', '1m', '3m'] as const;
 

@@ -1,8 +1,7 @@
-import { nanoid } from '@reduxjs/toolkit';
 import { useState } from 'react';
 
 import { createDefaultConversion } from '@/domain/converter/conversion';
-import { createTracker, getDefaultTrackerName } from '@/domain/trackers/create-tracker';
+import { createTrackerDraft, getDefaultTrackerName } from '@/domain/trackers/create-tracker';
 import type { Tracker } from '@/domain/trackers/tracker';
 import { useLocale } from '@/hooks/use-locale';
 
@@ -24,14 +23,7 @@ export function useNewCardDrafts(): NewCardDrafts {
     conversion: createDefaultConversion('length', regionCode),
     title: '',
   }));
-  const [newTracker, setNewTracker] = useState(() =>
-    createTracker({
-      id: nanoid(),
-      type: 'weight',
-      regionCode,
-      createdAt: new Date().toISOString(),
-    }),
-  );
+  const [newTracker, setNewTracker] = useState(() => createTrackerDraft('weight', regionCode));
   const hasTypedText =
     converterDraft.title !== '' ||
     newTracker.name !== getDefaultTrackerName(newTracker.type) ||

@@ -1,5 +1,5 @@
 import type { Template } from '@/domain/dashboards/templates';
-import { TRACKER_LIMIT_MESSAGE } from '@/domain/trackers/tracker-limit-message';
+import { TRACKER_LIMIT_MESSAGE } from '@/domain/trackers/tracker';
 import { useAppSelector } from '@/store/store-hooks';
 import { selectCanApplyTemplate } from '@/store/template-thunks';
 

@@ -1,4 +1,3 @@
-import { nanoid } from '@reduxjs/toolkit';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, type ReactElement } from 'react';
 
@@ -8,14 +7,14 @@ import { ListSection } from '@/components/list/list-section';
 import { Text } from '@/components/text';
 import { TrackerRow } from '@/components/tracker-row';
 import { detectTrackerTypes } from '@/domain/csv/detect-tracker-types';
-import { createTracker, getDefaultTrackerColor } from '@/domain/trackers/create-tracker';
-import { MAX_TRACKER_COUNT, type Tracker } from '@/domain/trackers/tracker';
-import { TRACKER_TYPE_NAMES, type TrackerType } from '@/domain/trackers/tracker-type';
+import { createTrackerDraft, getDefaultTrackerColor } from '@/domain/trackers/create-tracker';
+import { TRACKER_LIMIT_MESSAGE, type Tracker } from '@/domain/trackers/tracker';
+import { TRACKER_TYPE_NAMES } from '@/domain/trackers/tracker-type';
 import { useLocale } from '@/hooks/use-locale';
 import { useNumberFormat } from '@/hooks/use-number-format';
 import { selectReadingsByTrackerId } from '@/store/readings-slice';
 import { useAppSelector } from '@/store/store-hooks';
-import { selectTrackers } from '@/store/trackers-slice';
+import { selectCanAddTracker, selectTrackers } from '@/store/trackers-slice';
 
 import { describeFileError } from '../file-messages';
 import { LinkRow } from '../link-row';
@@ -38,22 +37,18 @@ export function TrackerStep({
   const { regionCode } = useLocale();
   const formatOptions = useNumberFormat();
   const trackers = useAppSelector(selectTrackers);
+  const canAddTracker = useAppSelector(selectCanAddTracker);
   const readingsByTrackerId = useAppSelector(selectReadingsByTrackerId);
   const detection = useMemo(() => detectTrackerTypes(csvText), [csvText]);
   if (detection.status === 'error') {
     return <MessageStep {...describeFileError(detection, formatOptions)} onPickFile={onPickFile} />;
   }
   const { trackerTypes } = detection;
-  const canAddTracker = trackers.length < MAX_TRACKER_COUNT;
   const matchingTrackers = trackers.filter(({ type }) => trackerTypes.includes(type));
   const otherTrackers = trackers.filter(({ type }) => !trackerTypes.includes(type));
   const newTypes = trackerTypes.filter(
     (type) => canAddTracker && !trackers.some((tracker) => tracker.type === type),
   );
-
-  function createDraft(type: TrackerType): Tracker {
-    return createTracker({ id: nanoid(), type, regionCode, createdAt: new Date().toISOString() });
-  }
 
   function renderTrackerRow(tracker: Tracker): ReactElement {
     return (
@@ -87,7 +82,7 @@ export function TrackerStep({
                   size={40}
                 />
               }
-              onPress={() => onSelect(createDraft(type), true)}
+              onPress={() => onSelect(createTrackerDraft(type, regionCode), true)}
             />
           ))}
         </ListSection>
@@ -100,11 +95,11 @@ export function TrackerStep({
           label="Set up a tracker"
           variant="secondary"
           icon={Plus}
-          onPress={() => onCreate(createDraft('custom'))}
+          onPress={() => onCreate(createTrackerDraft('custom', regionCode))}
         />
       ) : (
         <Text variant="caption" color="textMuted">
-          The app holds up to {MAX_TRACKER_COUNT} trackers. Delete one to make room for another.
+          {TRACKER_LIMIT_MESSAGE}
         </Text>
       )}
     </QuestionLayout>
