@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 
 import type { FormatOptions } from '@/domain/numbers/format-options';
@@ -11,6 +10,7 @@ import { getDisplayText, getSpokenText } from '@/domain/units/formatted-quantity
 import { Icon } from './icon';
 import { TrackerIllustration } from './illustrations/tracker-illustration';
 import { ListRow } from './list/list-row';
+import { RowChevron } from './list/row-chevron';
 
 type TrackerRowProps = {
   tracker: Tracker;
@@ -45,11 +45,7 @@ export function TrackerRow({
       subtitle={quantity ? `${getDisplayText(quantity)} · ${countText}` : 'No readings yet'}
       leading={<TrackerIllustration trackerType={tracker.type} color={tracker.color} size={40} />}
       trailing={
-        isChoice ? (
-          isSelected && <Icon icon={Check} color={tracker.color} />
-        ) : (
-          <Icon icon={ChevronRight} size={18} color="textMuted" />
-        )
+        isChoice ? isSelected && <Icon icon={Check} color={tracker.color} /> : <RowChevron />
       }
       onPress={onPress}
     />

@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 
 import { Icon } from '../icon';
 import { ListRow } from './list-row';
+import { RowChevron } from './row-chevron';
 
 type ActionRowProps = {
   icon: LucideIcon;
@@ -30,7 +30,7 @@ export function ActionRow({
       titleColor={isDanger ? 'danger' : 'text'}
       subtitle={subtitle}
       leading={<Icon icon={icon} color={isDanger ? 'danger' : 'accent'} />}
-      trailing={variant === 'link' && <Icon icon={ChevronRight} size={18} color="textMuted" />}
+      trailing={variant === 'link' && <RowChevron />}
       onPress={onPress}
     />
   );

@@ -1,17 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { changeDisplayUnit, changeTrackerCategory } from '@/domain/trackers/edit-tracker';
 import type { Tracker } from '@/domain/trackers/tracker';
 import { getCategory } from '@/domain/units/category';
 import { getCategoryUnits, getUnit } from '@/domain/units/units';
-import { CARD_PADDING } from '@/theme/metrics';
-import type { ColorName } from '@/theme/themes';
 
-import { DropdownChip } from '../dropdown-chip';
+import { DropdownRow } from '../list/dropdown-row';
 import { ListSection } from '../list/list-section';
 import { UnitPicker } from '../pickers/unit-picker';
-import { Text } from '../text';
 import { PLAIN_NUMBER_NAME, TrackerCategoryPicker } from './tracker-category-picker';
 
 type TrackerUnitSectionProps = {
@@ -19,17 +16,6 @@ type TrackerUnitSectionProps = {
   canChangeCategory: boolean;
   onChange: (tracker: Tracker) => void;
 };
-
-type DropdownRowProps = { label: string; value: string; color: ColorName; onPress: () => void };
-
-function DropdownRow(chipProps: DropdownRowProps): ReactElement {
-  return (
-    <View style={styles.row}>
-      <Text aria-hidden>{chipProps.label}</Text>
-      <DropdownChip {...chipProps} />
-    </View>
-  );
-}
 
 export function TrackerUnitSection({
   tracker,
@@ -46,7 +32,7 @@ export function TrackerUnitSection({
       <ListSection>
         {canChangeCategory && (
           <DropdownRow
-            label="Category"
+            title="Category"
             value={categoryId === null ? PLAIN_NUMBER_NAME : getCategory(categoryId).name}
             color={color}
             onPress={() => setOpenPicker('category')}
@@ -54,7 +40,7 @@ export function TrackerUnitSection({
         )}
         {displayUnitId !== null && (
           <DropdownRow
-            label="Display unit"
+            title="Display unit"
             value={getUnit(displayUnitId).name}
             color={color}
             onPress={() => setOpenPicker('unit')}
@@ -81,15 +67,3 @@ export function TrackerUnitSection({
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingVertical: 5,
-    paddingLeft: CARD_PADDING,
-    paddingRight: 8,
-  },
-});

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DropdownChip } from '@/components/dropdown-chip';
+import { DropdownRow } from '@/components/list/dropdown-row';
 import { IngredientPicker } from '@/components/pickers/ingredient-picker';
 import { Surface } from '@/components/surface';
 import { Text } from '@/components/text';
@@ -9,8 +9,6 @@ import type { Conversion } from '@/domain/converter/conversion';
 import { changeIngredient } from '@/domain/converter/edit-conversion';
 import { getIngredientName } from '@/domain/ingredients/ingredients';
 import { useLocale } from '@/hooks/use-locale';
-
-import { ChipRow } from './chip-row';
 
 type IngredientFieldProps = { conversion: Conversion; onChange: (conversion: Conversion) => void };
 
@@ -21,14 +19,12 @@ export function IngredientField({ conversion, onChange }: IngredientFieldProps):
   return (
     <View>
       <Surface>
-        <ChipRow label="Ingredient">
-          <DropdownChip
-            label="Ingredient"
-            value={ingredientId === null ? 'None' : getIngredientName(ingredientId, regionCode)}
-            color={categoryId}
-            onPress={() => setIsPickerOpen(true)}
-          />
-        </ChipRow>
+        <DropdownRow
+          title="Ingredient"
+          value={ingredientId === null ? 'None' : getIngredientName(ingredientId, regionCode)}
+          color={categoryId}
+          onPress={() => setIsPickerOpen(true)}
+        />
       </Surface>
       <Text variant="caption" color="textMuted" style={styles.hint}>
         Pick one to convert between cups and grams.

@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DimensionLine } from '@/components/dimension-line';
-import { DropdownChip } from '@/components/dropdown-chip';
 import { IconButton } from '@/components/icon-button';
+import { DropdownRow } from '@/components/list/dropdown-row';
 import { UnitPicker } from '@/components/pickers/unit-picker';
 import { SectionLabel } from '@/components/section-label';
 import { Surface } from '@/components/surface';
@@ -13,8 +13,6 @@ import { getSelectableUnits, swapUnits } from '@/domain/converter/edit-conversio
 import { changeCardUnit } from '@/domain/dashboards/change-card-unit';
 import { getUnit } from '@/domain/units/units';
 import { CARD_PADDING } from '@/theme/metrics';
-
-import { ChipRow } from './chip-row';
 
 type UnitFieldsProps = { conversion: Conversion; onChange: (conversion: Conversion) => void };
 
@@ -25,14 +23,13 @@ export function UnitFields({ conversion, onChange }: UnitFieldsProps): ReactElem
 
   function renderSide(side: ConversionSide): ReactElement {
     return (
-      <ChipRow label={SIDE_LABELS[side]}>
-        <DropdownChip
-          label={`${SIDE_LABELS[side]} unit`}
-          value={getUnit(getSideUnitId(conversion, side)).name}
-          color={conversion.categoryId}
-          onPress={() => setPickerSide(side)}
-        />
-      </ChipRow>
+      <DropdownRow
+        title={SIDE_LABELS[side]}
+        spokenLabel={`${SIDE_LABELS[side]} unit`}
+        value={getUnit(getSideUnitId(conversion, side)).name}
+        color={conversion.categoryId}
+        onPress={() => setPickerSide(side)}
+      />
     );
   }
 

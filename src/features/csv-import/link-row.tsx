@@ -1,9 +1,8 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Icon } from '@/components/icon';
 import { ListRow } from '@/components/list/list-row';
+import { RowChevron } from '@/components/list/row-chevron';
 import { Text } from '@/components/text';
 import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/theme/text-styles';
 
@@ -33,7 +32,7 @@ export function LinkRow({ title, subtitle, value, leading, onPress }: LinkRowPro
               {value}
             </Text>
           )}
-          <Icon icon={ChevronRight} size={18} color="textMuted" />
+          <RowChevron />
         </>
       }
     />

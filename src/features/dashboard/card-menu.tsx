@@ -4,9 +4,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
 import { CardSizePicker } from '@/components/cards/card-size-picker';
+import { ActionRow } from '@/components/list/action-row';
+import { ListSection } from '@/components/list/list-section';
 import { ScreenScrollView } from '@/components/screen/screen-scroll-view';
 import { BottomSheet } from '@/components/sheet/bottom-sheet';
-import { MenuList } from '@/components/sheet/menu-list';
 import { getConversionName } from '@/domain/converter/format-conversion';
 import type { Card } from '@/domain/dashboards/card';
 import { useLocale } from '@/hooks/use-locale';
@@ -45,14 +46,16 @@ export function CardMenu({ card, onClose }: CardMenuProps): ReactElement | null 
             color={heading.color}
             onSelect={(size) => closeSheet(() => dispatch(resizeCard({ cardId: card.id, size })))}
           />
-          <MenuList
-            closeSheet={closeSheet}
-            items={[
-              { label: 'Edit', icon: Pencil, onSelect: openEditor },
-              { label: 'Duplicate', icon: Copy, onSelect: addDuplicate },
-              { label: 'Remove', icon: Trash, onSelect: removeWithUndo, isDestructive: true },
-            ]}
-          />
+          <ListSection>
+            <ActionRow icon={Pencil} title="Edit" onPress={() => closeSheet(openEditor)} />
+            <ActionRow icon={Copy} title="Duplicate" onPress={() => closeSheet(addDuplicate)} />
+            <ActionRow
+              icon={Trash}
+              title="Remove"
+              variant="danger"
+              onPress={() => closeSheet(removeWithUndo)}
+            />
+          </ListSection>
         </ScreenScrollView>
       )}
     </BottomSheet>

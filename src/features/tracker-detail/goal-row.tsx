@@ -1,8 +1,7 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 
-import { Icon } from '@/components/icon';
 import { ListRow } from '@/components/list/list-row';
+import { RowChevron } from '@/components/list/row-chevron';
 import { QuantityText } from '@/components/quantity/quantity-text';
 import { useContentWidth } from '@/components/use-window-layout';
 import { formatReadingValue } from '@/domain/trackers/format-tracker-value';
@@ -21,9 +20,9 @@ export function GoalRow({ display, recentSeries }: GoalRowProps): ReactElement {
   const { tracker, readings, formatOptions } = display;
   const { openGoalEditor } = useTrackerNavigation(tracker.id);
   const valueWidth = useContentWidth() * VALUE_WIDTH_RATIO;
-  const chevron = <Icon icon={ChevronRight} size={18} color="textMuted" />;
+
   if (tracker.goalValueBase === null) {
-    return <ListRow title="Set a goal" trailing={chevron} onPress={openGoalEditor} />;
+    return <ListRow title="Set a goal" trailing={<RowChevron />} onPress={openGoalEditor} />;
   }
   const quantity = formatReadingValue(tracker.goalValueBase, tracker, formatOptions);
   const latestReading = readings.at(-1);
@@ -39,7 +38,7 @@ export function GoalRow({ display, recentSeries }: GoalRowProps): ReactElement {
       trailing={
         <>
           <QuantityText quantity={quantity} fontSize={21} maxWidth={valueWidth} />
-          {chevron}
+          <RowChevron />
         </>
       }
       onPress={openGoalEditor}
