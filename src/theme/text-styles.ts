@@ -28,6 +28,9 @@ export const TEXT_STYLES = {
 
 export type TextVariant = keyof typeof TEXT_STYLES;
 
+/** The advance width of IBM Plex Mono, in em. */
+export const MONO_CHARACTER_WIDTH_EM = 0.6;
+
 export const MAX_FONT_SCALE = 2;
 /** For text in a box that cannot grow: headers, keys, segments and scales. */
 export const MAX_FIXED_LAYOUT_FONT_SCALE = 1.3;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { MAX_FONT_SCALE, TEXT_STYLES } from '@/theme/text-styles';
+import { MAX_FONT_SCALE, MONO_CHARACTER_WIDTH_EM, TEXT_STYLES } from '@/theme/text-styles';
 import type { ColorName } from '@/theme/themes';
 
 import { Text } from '../text';
@@ -13,7 +13,7 @@ type CardLabelProps = {
   maxWidth: number;
 };
 
-const MONO_CHARACTER_WIDTH = 0.6 * TEXT_STYLES.label.fontSize;
+const CHARACTER_WIDTH = MONO_CHARACTER_WIDTH_EM * TEXT_STYLES.label.fontSize;
 
 export function CardLabel({ children, color, maxWidth }: CardLabelProps): ReactElement {
   const { fontScale } = useWindowDimensions();
@@ -23,8 +23,8 @@ export function CardLabel({ children, color, maxWidth }: CardLabelProps): ReactE
   const widthPerCharacter = maxWidth / longestWordLength;
   // The label gives up its letter spacing, and then its scale, before it breaks inside a word.
   const isCondensed =
-    widthPerCharacter < (MONO_CHARACTER_WIDTH + TEXT_STYLES.label.letterSpacing) * fontScale;
-  const maxScale = Math.max(1, Math.floor((widthPerCharacter / MONO_CHARACTER_WIDTH) * 10) / 10);
+    widthPerCharacter < (CHARACTER_WIDTH + TEXT_STYLES.label.letterSpacing) * fontScale;
+  const maxScale = Math.max(1, Math.floor((widthPerCharacter / CHARACTER_WIDTH) * 10) / 10);
   return (
     <Text
       variant="label"

@@ -1,6 +1,6 @@
-import { useCardDimensions } from './use-card-dimensions';
+import { useIsLargeText } from '../use-window-layout';
 
 /** 2, or 1 where large text gives a small card the full width. */
 export function useColumnCount(): number {
-  return useCardDimensions('small').width < useCardDimensions('wide').width ? 2 : 1;
+  return useIsLargeText() ? 1 : 2;
 }

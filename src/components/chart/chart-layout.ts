@@ -3,7 +3,7 @@ import type { ChartPlot } from '@/domain/trackers/chart-model';
 import { createTimeTicks, type TimeTick } from '@/domain/trackers/time-axis';
 import type { TrackerDisplay } from '@/domain/trackers/tracker-display';
 import { getDisplayUnit } from '@/domain/trackers/tracker-unit';
-import { TEXT_STYLES } from '@/theme/text-styles';
+import { MONO_CHARACTER_WIDTH_EM, TEXT_STYLES } from '@/theme/text-styles';
 
 import { convertDayToX, DOT_CLEARANCE, type PlotFrame } from './plot-frame';
 
@@ -21,12 +21,10 @@ const MIN_VALUE_TICK_SPACING = 19;
 const MIN_TIME_LABEL_GAP = 10;
 /** How far a label may reach into the padding to the left of the chart. */
 const MAX_LABEL_OVERHANG = 8;
-/** The advance width of IBM Plex Mono, in em. */
-const CHARACTER_WIDTH = 0.6;
 const MAX_VALUE_LABEL_WIDTH_RATIO = 0.4;
 
 export function getLabelWidth(label: string): number {
-  return Math.ceil(label.length * CHARACTER_WIDTH * TEXT_STYLES.scale.fontSize);
+  return Math.ceil(label.length * MONO_CHARACTER_WIDTH_EM * TEXT_STYLES.scale.fontSize);
 }
 
 /** A low chart keeps every second tick. */

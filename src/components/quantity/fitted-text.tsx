@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { MAX_FONT_SCALE, TEXT_STYLES } from '@/theme/text-styles';
 
 import { Text } from '../text';
-import { estimateWidthInEm } from './quantity-typography';
+import { estimateWidthInEm } from './estimate-text-width';
 
 type FittedTextProps = { text: string; variant: 'body' | 'caption'; maxWidth: number };
 

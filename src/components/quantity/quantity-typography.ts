@@ -3,6 +3,8 @@ import type { TextStyle } from 'react-native';
 import type { QuantityPart } from '@/domain/units/formatted-quantity';
 import { FONT_FAMILIES } from '@/theme/fonts';
 
+import { estimateWidthInEm } from './estimate-text-width';
+
 type QuantityTypography = {
   numberStyle: TextStyle;
   fractionStyle: TextStyle;
@@ -25,23 +27,6 @@ const SYMBOL_SIZE_RATIO = 0.4;
 const MIN_SYMBOL_FONT_SIZE = 13;
 /** A value of this size is already larger than body text at 200%, and grows no further. */
 const MAX_SCALED_FONT_SIZE = 40;
-
-// Upper bounds on the advance widths of IBM Plex, in em.
-const DIGIT_WIDTH = 0.6;
-const PUNCTUATION_WIDTH = 0.3;
-const WIDE_LETTER_WIDTH = 0.95;
-
-export function estimateWidthInEm(text: string, letterSpacingRatio: number): number {
-  let width = 0;
-  for (const character of text) {
-    if (/[\s.,:’il]/.test(character)) {
-      width += PUNCTUATION_WIDTH;
-    } else {
-      width += /[\da-ln-vx-z/°²³−+≈]/.test(character) ? DIGIT_WIDTH : WIDE_LETTER_WIDTH;
-    }
-  }
-  return width + text.length * letterSpacingRatio;
-}
 
 /**
  * Shrinks a quantity to fit `maxWidth`. Computing the size from glyph widths takes one render,

@@ -6,6 +6,7 @@ import type { Separators } from '@/domain/numbers/format-options';
 import { getRulerValue } from '@/domain/ruler/ruler-range';
 import { formatRulerLabel } from '@/domain/ruler/ruler-scale';
 import type { DisplayUnit } from '@/domain/units/unit-definition';
+import { MONO_CHARACTER_WIDTH_EM, TEXT_STYLES } from '@/theme/text-styles';
 import { useTheme } from '@/theme/use-theme';
 
 import { Text } from '../text';
@@ -22,7 +23,7 @@ type RulerLabelsProps = {
   width: number;
 };
 
-const LABEL_CHARACTER_WIDTH = 6.6;
+const LABEL_CHARACTER_WIDTH = MONO_CHARACTER_WIDTH_EM * TEXT_STYLES.scale.fontSize;
 const LABEL_GAP = 8;
 const LABEL_BOX_WIDTH = 180;
 /** Native layout is single precision, so labels are laid out from a nearby origin and not from 0. */

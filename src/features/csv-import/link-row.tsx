@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ListRow } from '@/components/list/list-row';
 import { RowChevron } from '@/components/list/row-chevron';
 import { Text } from '@/components/text';
-import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/theme/text-styles';
+import { useIsLargeText } from '@/components/use-window-layout';
 
 type LinkRowProps = {
   title: string;
@@ -17,7 +17,7 @@ type LinkRowProps = {
 
 /** A row that leads to another step or to a picker. */
 export function LinkRow({ title, subtitle, value, leading, onPress }: LinkRowProps): ReactElement {
-  const isValueBelow = useWindowDimensions().fontScale > MAX_FIXED_LAYOUT_FONT_SCALE;
+  const isValueBelow = useIsLargeText();
   return (
     <ListRow
       aria-label={[title, subtitle, value].filter((text) => text !== undefined).join(', ')}

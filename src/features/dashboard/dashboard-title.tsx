@@ -5,7 +5,7 @@ import { clamp } from 'react-native-reanimated';
 
 import { DASHBOARD_SYMBOL_ICONS } from '@/components/dashboard-symbol-icons';
 import { Icon } from '@/components/icon';
-import { estimateWidthInEm } from '@/components/quantity/quantity-typography';
+import { estimateWidthInEm } from '@/components/quantity/estimate-text-width';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import type { Dashboard } from '@/domain/dashboards/dashboard';

@@ -1,8 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { QuantityText } from '@/components/quantity/quantity-text';
 import { Text } from '@/components/text';
+import { useIsLargeText } from '@/components/use-window-layout';
 import { formatSignedChange } from '@/domain/trackers/change';
 import type { ChartPlot } from '@/domain/trackers/chart-model';
 import { formatDisplayValue } from '@/domain/trackers/format-tracker-value';
@@ -13,8 +14,6 @@ import { useTheme } from '@/theme/use-theme';
 type PeriodStatisticsProps = { plot: ChartPlot | null; display: TrackerDisplay; width: number };
 
 const MIN_COLUMN_GAP = 4;
-/** Above this text size, each statistic has a row of its own. */
-const MAX_COLUMN_FONT_SCALE = 1.3;
 const STACKED_VALUE_WIDTH_RATIO = 0.56;
 
 export const PeriodStatistics = memo(function PeriodStatistics({
@@ -28,7 +27,7 @@ export const PeriodStatistics = memo(function PeriodStatistics({
     { label: 'Highest', value: plot?.highest.value, formatValue: formatDisplayValue },
     { label: 'Per week', value: plot?.weeklyRate, formatValue: formatSignedChange },
   ];
-  const isStacked = useWindowDimensions().fontScale > MAX_COLUMN_FONT_SCALE;
+  const isStacked = useIsLargeText();
   const valueWidth = isStacked
     ? width * STACKED_VALUE_WIDTH_RATIO
     : width / statistics.length - MIN_COLUMN_GAP;
