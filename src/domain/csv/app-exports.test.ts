@@ -131,6 +131,32 @@ test('does not read a swim in meters as kilometers', () => {
   ]);
 });
 
+describe('a swim in meters among runs in kilometers', () => {
+  const csvText = GARMIN_ACTIVITIES.replace('"1,500"', '"750"');
+
+  test.each([
+    ['kilometer', [3]],
+    ['mile', [3]],
+    ['meter', [2, 4]],
+  ])('with the answer %s, skips lines %j', (unitId, lineNumbers) => {
+    expect(parseCsv(csvText, { ...DISTANCE, unitId }).skippedRows).toEqual(
+      lineNumbers.map((lineNumber) => ({ lineNumber, skipReason: 'other-unit' })),
+    );
+  });
+
+  test('is read when it is imported on its own', () => {
+    const options = { ...DISTANCE, unitId: 'meter', groupNames: ['Pool Swim'] };
+
+    expect(describeCsvReadings(csvText, options)).toEqual(['2026-03-15 18:00 750 Lengths']);
+  });
+});
+
+test('reads long rides in kilometers when they are the only activity', () => {
+  expect(describeCsvReadings('Date,Type,Distance\n2026-03-14,Cycling,160', DISTANCE)).toEqual([
+    '2026-03-14 00:00 160000',
+  ]);
+});
+
 test('lists the activities of a file, the most frequent first', () => {
   expect(parseCsv(GARMIN_ACTIVITIES, RUN_TIME).layout.groups).toEqual([
     { name: 'Running', rowCount: 2 },

@@ -51,6 +51,7 @@ export type SkipReason =
   | 'future-date'
   | 'invalid-value'
   | 'ambiguous-number'
+  | 'other-unit'
   | 'out-of-range'
   | 'note-too-long'
   | 'extra-cells'
@@ -59,6 +60,7 @@ export type SkipReason =
   | 'other-group'
   | 'other-table';
 
+/** With 'note-too-long', only the end of the note is skipped: the row's reading is kept. */
 export type SkippedRow = { lineNumber: number; skipReason: SkipReason };
 
 /** `exampleText` is a cell that the answer decides. */
@@ -67,7 +69,8 @@ export type UnitQuestion = { status: 'needs-unit'; exampleText: string; unitIds:
 export type DateOrderQuestion = {
   status: 'needs-date-order';
   exampleText: string;
-  exampleDates: Record<DateOrder, CalendarDate>;
+  /** What `exampleText` means in each order that can be chosen. */
+  exampleDates: (CalendarDate & { dateOrder: DateOrder })[];
 };
 
 /** Resolved by the `decimalSeparator` choice. */

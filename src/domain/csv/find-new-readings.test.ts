@@ -42,6 +42,13 @@ test('one stored reading accounts for only one of two equal rows', () => {
   expect(findNewReadings(fileReadings, parseWeights('2026-03-14,80'), 'weight')).toHaveLength(1);
 });
 
+test('two readings of one day are not new when both are rounded in pounds', () => {
+  const storedReadings = parseWeights('2026-03-14,80', '2026-03-14,81');
+  const fileReadings = parseWeights('2026-03-14,176.4 lb', '2026-03-14,178.6 lb');
+
+  expect(findNewReadings(fileReadings, storedReadings, 'weight')).toEqual([]);
+});
+
 test('an exact match is preferred to a rounded one', () => {
   const fileReadings = parseWeights('2026-03-14,80.05', '2026-03-14,80');
 

@@ -47,11 +47,14 @@ function removeMatches(
   const fileReadings: CsvReading[] = [];
   for (const reading of unmatched.fileReadings) {
     const candidates = storedReadingsByKey.get(getKey(reading)) ?? [];
-    const difference = Math.abs((candidates.at(-1)?.valueBase ?? Infinity) - reading.valueBase);
-    if (difference < getTolerance(reading.valueBase)) {
-      candidates.pop();
-    } else {
+    const tolerance = getTolerance(reading.valueBase);
+    const matchIndex = candidates.findLastIndex(
+      ({ valueBase }) => Math.abs(valueBase - reading.valueBase) < tolerance,
+    );
+    if (matchIndex === -1) {
       fileReadings.push(reading);
+    } else {
+      candidates.splice(matchIndex, 1);
     }
   }
   return { fileReadings, storedReadings: [...storedReadingsByKey.values()].flat() };

@@ -107,6 +107,14 @@ describe('importing an export', () => {
     );
   });
 
+  test('restores a speed of 0 from a tracker that shows a pace', () => {
+    const tracker = buildTrackerInUnit('pace-per-mile');
+
+    expect(exportAndParse(tracker, [buildReading({ valueBase: 0 })])).toMatchObject([
+      { valueBase: 0 },
+    ]);
+  });
+
   test.each(['pound', 'stone-pound', 'gram'])('adds nothing when it was made in %s', (unitId) => {
     const readings = [buildReading({ takenAt: '2026-03-14T07:02:11.456Z', valueBase: 80.37 })];
     const fileReadings = exportAndParse(buildTrackerInUnit(unitId, 'weight'), readings);

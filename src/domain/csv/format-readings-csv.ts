@@ -34,11 +34,15 @@ function formatDuration(seconds: number): string {
 }
 
 /** A compound value becomes one number or one duration, which a spreadsheet can chart. */
-function getValueFormat(tracker: Tracker): ValueFormat {
+function getValueFormat(tracker: Tracker, readings: readonly Reading[]): ValueFormat {
   if (tracker.categoryId === null) {
     return { unitSymbol: tracker.unitLabel, formatValue: String };
   }
-  const unit = getUnit(tracker.displayUnitId);
+  const displayUnit = getUnit(tracker.displayUnitId);
+  // A speed of 0 has no pace.
+  const hasInfinitePace =
+    displayUnit.notation === 'pace' && readings.some(({ valueBase }) => valueBase === 0);
+  const unit = hasInfinitePace ? getUnit('kilometer-per-hour') : displayUnit;
   if (unit.notation === 'pace') {
     return {
       unitSymbol: `min${unit.symbol}`,
@@ -67,7 +71,7 @@ export function formatReadingsCsv(
   decimalSeparator: string,
 ): string {
   const isDecimalComma = decimalSeparator === ',';
-  const { unitSymbol, formatValue } = getValueFormat(tracker);
+  const { unitSymbol, formatValue } = getValueFormat(tracker, readings);
   const valueName = tracker.type === 'custom' ? 'Value' : TRACKER_TYPE_NAMES[tracker.type];
   const valueHeader = unitSymbol === '' ? valueName : `${valueName} (${unitSymbol})`;
   const rows = readings.map((reading) => {

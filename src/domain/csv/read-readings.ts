@@ -1,5 +1,6 @@
 import { MAX_NOTE_LENGTH } from '../trackers/reading';
 import { compareByTakenAt } from '../trackers/sorted-readings';
+import { truncateText } from '../truncate-text';
 import type { UnitId } from '../units/units';
 import type { CsvReading, CsvSuccess, SkipReason, UnitQuestion } from './csv-types';
 import type { DateOrder } from './dates/parse-calendar-date';
@@ -19,7 +20,12 @@ type RowFormat = {
   utcOffsetIndex: number | null;
 };
 
-type RowReading = { status: 'ok'; reading: CsvReading; unitId: UnitId | null };
+type RowReading = {
+  status: 'ok';
+  reading: CsvReading;
+  unitId: UnitId | null;
+  isNoteTruncated: boolean;
+};
 
 const EMPTY_NOTE_TEXTS = ['', '--'];
 
@@ -44,12 +50,11 @@ function readRow(
     return 'future-date';
   }
   const noteText = getCell(row, format.noteIndex);
-  const note = EMPTY_NOTE_TEXTS.includes(noteText) ? '' : unescapeFormula(noteText).normalize();
-  if (note.length > MAX_NOTE_LENGTH) {
-    return 'note-too-long';
-  }
+  const fullNote = EMPTY_NOTE_TEXTS.includes(noteText) ? '' : unescapeFormula(noteText).normalize();
+  const isNoteTruncated = fullNote.length > MAX_NOTE_LENGTH;
+  const note = isNoteTruncated ? `${truncateText(fullNote, MAX_NOTE_LENGTH - 1)}…` : fullNote;
   const reading = { valueBase: value.valueBase, takenAt, utcOffsetMinutes, note };
-  return { status: 'ok', reading, unitId: value.unitId };
+  return { status: 'ok', reading, unitId: value.unitId, isNoteTruncated };
 }
 
 /** Stops at the first value whose unit is unknown. */
@@ -60,14 +65,18 @@ export function readReadings(
   const currentTimestamp = new Date().toISOString();
   const result: CsvSuccess = { status: 'ok', readings: [], skippedRows: [], sourceUnitId: null };
   for (const datedRow of datedRows) {
+    const { lineNumber } = datedRow.row;
     const outcome = readRow(datedRow, format, currentTimestamp);
     if (typeof outcome === 'string') {
-      result.skippedRows.push({ lineNumber: datedRow.row.lineNumber, skipReason: outcome });
+      result.skippedRows.push({ lineNumber, skipReason: outcome });
     } else if (outcome.status === 'needs-unit') {
       return outcome;
     } else {
       result.readings.push(outcome.reading);
       result.sourceUnitId ??= outcome.unitId;
+      if (outcome.isNoteTruncated) {
+        result.skippedRows.push({ lineNumber, skipReason: 'note-too-long' });
+      }
     }
   }
   result.readings.sort(compareByTakenAt);

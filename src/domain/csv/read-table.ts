@@ -3,12 +3,17 @@ import { readRowDates } from './dates/read-row-dates';
 import { resolveDateOrder } from './dates/resolve-date-order';
 import { readReadings } from './read-readings';
 import { filterRows } from './table/filter-rows';
-import { UTC_OFFSET_NAMES } from './table/header-names';
+import { GROUP_NAMES, UTC_OFFSET_NAMES } from './table/header-names';
 import { findNamedColumn, type CsvTable } from './table/split-tables';
 import { createValueReader } from './values/create-value-reader';
+import { skipOtherUnitGroups } from './values/skip-other-unit-groups';
 import { createValueColumn } from './values/value-column';
 
 const UTC_HEADER_PATTERN = /(utc|gmt)\)?$/i;
+
+function isUtcColumn({ headers }: CsvTable, columnIndex: number | null): boolean {
+  return columnIndex !== null && UTC_HEADER_PATTERN.test(headers[columnIndex] ?? '');
+}
 
 /** The skipped rows of the result are in no particular order. */
 export function readTable(
@@ -28,22 +33,28 @@ export function readTable(
   const { includedRows, skippedRows: excludedRows } = filterRows(
     datedRows,
     table,
+    delimiter,
     { value: columnIndexes.value, note: columnIndexes.note },
     options.groupNames,
   );
-  const valueReader = createValueReader(
-    createValueColumn(table, columnIndexes.value, options.categoryId),
-    includedRows.map(({ row }) => row),
-    delimiter,
-    options,
-  );
+  const rows = includedRows.map(({ row }) => row);
+  const valueColumn = createValueColumn(table, columnIndexes.value, options.categoryId);
+  const valueReader = createValueReader(valueColumn, rows, delimiter, options);
   if (valueReader.status !== 'ok') {
     return valueReader;
   }
+  const { trackerType, unitId } = options;
+  const groupIndex = findNamedColumn(table, GROUP_NAMES);
+  const canMixUnits = trackerType === 'distance' && valueColumn.unitId === null;
+  const readValue =
+    canMixUnits && groupIndex !== null && unitId !== undefined
+      ? skipOtherUnitGroups(valueReader.readValue, rows, groupIndex, unitId)
+      : valueReader.readValue;
+
   const result = readReadings(includedRows, {
     dateOrder,
-    readValue: valueReader.readValue,
-    isUtc: UTC_HEADER_PATTERN.test(table.headers[columnIndexes.date] ?? ''),
+    readValue,
+    isUtc: isUtcColumn(table, columnIndexes.date) || isUtcColumn(table, columnIndexes.time),
     noteIndex: columnIndexes.note,
     utcOffsetIndex: findNamedColumn(table, UTC_OFFSET_NAMES),
   });

@@ -1,7 +1,5 @@
 import { createKeypadState, type KeypadState } from '../keypad/keypad-state';
 import { trimTrailingZeros } from '../numbers/decimal-text';
-import { isBelowAbsoluteZero } from '../units/absolute-zero';
-import { canBeNegative } from '../units/category';
 import {
   createDecimalFieldTexts,
   createFractionFieldTexts,
@@ -12,6 +10,7 @@ import { getUnitFields, type DisplayUnit } from '../units/unit-definition';
 import { getReadingDecimalCount } from './format-tracker-value';
 import type { TrackerUnit } from './tracker';
 import { convertToBaseValue, convertToDisplayValue, getDisplayUnit } from './tracker-unit';
+import { getValueError } from './value-error';
 
 export type ValueInputResult =
   { valueBase: number; errorMessage: null } | { valueBase: null; errorMessage: string };
@@ -64,22 +63,6 @@ export function isValueEdited(
   return parseTypedValue(fieldTexts, trackerUnit) !== parseTypedValue(initialTexts, trackerUnit);
 }
 
-/** `value` is in the display unit. */
-function getValueError(value: number, trackerUnit: TrackerUnit): string | null {
-  const { categoryId } = trackerUnit;
-  const isPace = getDisplayUnit(trackerUnit).notation === 'pace';
-  if (Math.abs(value) > MAX_INPUT_MAGNITUDE) {
-    return 'That value is too large';
-  }
-  if ((categoryId === 'fuel-economy' || isPace) && value <= 0) {
-    return 'Enter a value above 0';
-  }
-  if (categoryId === 'temperature' && isBelowAbsoluteZero(convertToBaseValue(value, trackerUnit))) {
-    return 'Below absolute zero';
-  }
-  return value < 0 && !canBeNegative(categoryId) ? 'The value can’t be negative' : null;
-}
-
 /** Fields that still show `initialValueBase` give exactly that value, not its rounded form. */
 export function parseValueInput(
   fieldTexts: readonly string[],
@@ -93,7 +76,7 @@ export function parseValueInput(
   if (value === null) {
     return { valueBase: null, errorMessage: 'Enter a value' };
   }
-  const errorMessage = getValueError(value, trackerUnit);
+  const errorMessage = getValueError(value, trackerUnit.displayUnitId);
   return errorMessage === null
     ? { valueBase: convertToBaseValue(value, trackerUnit), errorMessage }
     : { valueBase: null, errorMessage };

@@ -13,6 +13,7 @@ export const COLUMN_ROLE_LABELS: Record<ColumnRole, string> = {
 export const DATE_ORDER_LABELS: Record<DateOrder, string> = {
   'day-first': 'Day first',
   'month-first': 'Month first',
+  'year-first': 'Year first',
 };
 
 export const DECIMAL_SEPARATOR_LABELS: Record<DecimalSeparator, string> = {

@@ -8,6 +8,7 @@ describe('questions', () => {
   test.each([
     ['unit', readCsvFixture('no-unit.csv'), 'Pounds, lb', /^First reading: 59.87 kilograms/],
     ['date order', readCsvFixture('ambiguous-dates.csv'), /Month first/, /^First.*4 Jan 2026/],
+    ['year order', 'Date,kg\n26/03/14,80', /Year first/, /^New reading.*14 Mar 2026/],
     ['decimal separator', 'Date,g\n2026-03-14,"3,450"', /^Thousands/, /^New reading: 3.45 kilo/],
   ])('applies the chosen %s', async (_, csvText, answerName, expectedLabel) => {
     await openFile(csvText);

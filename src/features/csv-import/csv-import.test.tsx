@@ -26,6 +26,12 @@ describe('the preview', () => {
     expect(screen.getByLabelText('Not measured: Lines 2–3, 5')).toBeOnTheScreen();
   });
 
+  test('lists a shortened note by line number', async () => {
+    await openFile(`Date,kg,Note\n2026-03-14,80,${'x'.repeat(281)}`);
+
+    expect(screen.getByLabelText('Cut to 280 characters: Line 2')).toBeOnTheScreen();
+  });
+
   test('reads another value column when one is chosen', async () => {
     await openFile(WITHINGS_CSV);
 
@@ -122,6 +128,17 @@ describe('with no tracker', () => {
     await pressControl('Undo');
 
     expect(await readStoredState(services)).toMatchObject({ trackers: [], cards: [] });
+  });
+
+  test('keeps the typed name of a new tracker after Back', async () => {
+    await openFile(readCsvFixture('renpho.csv'), { trackers: [], href: '/csv-import' });
+    await pressControl('Set up a tracker');
+    await userEvent.type(screen.getByLabelText('Name'), 'BMI');
+
+    await pressControl('Back');
+    await pressControl('Set up a tracker');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('BMI');
   });
 
   test('reads the column that a new custom tracker is named after', async () => {

@@ -22,7 +22,7 @@ type FileImportProps = {
 
 type Step =
   | { kind: 'choose-tracker' }
-  | { kind: 'create-tracker'; draft: Tracker }
+  | { kind: 'create-tracker'; blankDraft: Tracker }
   | { kind: 'parse'; tracker: Tracker; choices: CsvChoices; isUnitFromFile?: boolean };
 
 /** Takes one file from the choice of a tracker, through any questions, to its preview. */
@@ -39,6 +39,8 @@ export function FileImport({
       ? { kind: 'parse', tracker: fixedTracker, choices: {} }
       : { kind: 'choose-tracker' },
   ]);
+  // Outside the form's step, so that Back keeps what was typed.
+  const [editedDraft, setEditedDraft] = useState<Tracker | null>(null);
   // Deferring lets the progress indicator mount before a step parses the file.
   const step = useDeferredValue(steps.at(-1) ?? null, null);
   const result = useMemo(() => {
@@ -57,10 +59,8 @@ export function FileImport({
     pushStep({ kind: 'parse', tracker, choices: {}, isUnitFromFile });
   }
 
-  /** Keeps `draft` in the form's step, so that Back shows it again. */
-  function submitDraft(draft: Tracker): void {
-    const formStep: Step = { kind: 'create-tracker', draft };
-    setSteps([...steps.slice(0, -1), formStep, { kind: 'parse', tracker: draft, choices: {} }]);
+  function openTrackerForm(blankDraft: Tracker): void {
+    pushStep({ kind: 'create-tracker', blankDraft });
   }
 
   return (
@@ -73,11 +73,16 @@ export function FileImport({
           csvText={file.text}
           onPickFile={onPickFile}
           onSelect={selectTracker}
-          onCreate={(draft) => pushStep({ kind: 'create-tracker', draft })}
+          onCreate={openTrackerForm}
         />
       )}
       {step?.kind === 'create-tracker' && (
-        <NewTrackerStep initialDraft={step.draft} onSubmit={submitDraft} />
+        <NewTrackerStep
+          draft={editedDraft ?? step.blankDraft}
+          isEdited={editedDraft !== null}
+          onChange={setEditedDraft}
+          onSubmit={(tracker) => selectTracker(tracker, false)}
+        />
       )}
       {step?.kind === 'parse' && result !== null && (
         <ResultStep

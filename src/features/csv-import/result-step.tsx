@@ -49,7 +49,7 @@ export function ResultStep({ result, context }: ResultStepProps): ReactElement {
       message="Every row was skipped. Check the columns below, or choose another file."
       onPickFile={onPickFile}
     >
-      <SkippedRowSection skippedRows={result.skippedRows} />
+      <SkippedRowSection title="Skipped rows" skippedRows={result.skippedRows} />
       <ColumnSection layout={layout} context={context} />
       <AnswerSection context={context} />
     </MessageStep>

@@ -69,7 +69,10 @@ describe('day and month order', () => {
     expect(parseCsv(buildCsv('01/01/2026', '01/04/2026'))).toMatchObject({
       status: 'needs-date-order',
       exampleText: '01/04/2026',
-      exampleDates: { 'day-first': { month: 4, day: 1 }, 'month-first': { month: 1, day: 4 } },
+      exampleDates: [
+        { dateOrder: 'day-first', month: 4, day: 1 },
+        { dateOrder: 'month-first', month: 1, day: 4 },
+      ],
     });
   });
 
@@ -90,6 +93,53 @@ describe('day and month order', () => {
     expect(describeCsvReadings(buildCsv('01/04/2026', '01/13/2026'))[0]).toBe(
       '2026-01-04 00:00 80',
     );
+  });
+});
+
+describe('a two-digit year', () => {
+  test.each([
+    [['26/03/14']],
+    [['26/03/14', '26/03/15']],
+    [['25-12-31', '26-01-01']],
+    [['20.03.25', '20.03.26']],
+    [['26-Mar-14', '26-Mar-15']],
+    [['26/04/29', '26/04/30', '26/04/31']],
+  ])('is asked about in %j, where it can be first', (dateTexts) => {
+    expect(parseCsv(buildCsv(...dateTexts))).toMatchObject({
+      status: 'needs-date-order',
+      exampleDates: [{ dateOrder: 'day-first' }, { dateOrder: 'year-first' }],
+    });
+  });
+
+  test('is offered with an example that tells all three orders apart', () => {
+    expect(parseCsv(buildCsv('12/03/12', '12/03/14')).exampleDates).toEqual([
+      { dateOrder: 'day-first', year: 2014, month: 3, day: 12 },
+      { dateOrder: 'month-first', year: 2014, month: 12, day: 3 },
+      { dateOrder: 'year-first', year: 2012, month: 3, day: 14 },
+    ]);
+  });
+
+  test('follows the answer year-first', () => {
+    expect(describeCsvReadings(buildCsv('26/03/14'), { dateOrder: 'year-first' })).toEqual([
+      '2026-03-14 00:00 80',
+    ]);
+  });
+
+  test('is first where no other order is valid', () => {
+    expect(describeCsvReadings(buildCsv('99/03/14'))).toEqual(['1999-03-14 00:00 80']);
+  });
+
+  test('is not made first by one mistyped date', () => {
+    expect(parseCsv(buildCsv('14/04/26', '31/04/26')).skippedRows).toEqual([
+      { lineNumber: 3, skipReason: 'invalid-date' },
+    ]);
+  });
+
+  test('is last where the other order would scatter the dates over years', () => {
+    expect(describeCsvReadings(buildCsv('14/03/26', '15/03/26'))).toEqual([
+      '2026-03-14 00:00 80',
+      '2026-03-15 00:00 80',
+    ]);
   });
 });
 
@@ -149,6 +199,12 @@ test('a time below an unreadable date does not take an earlier date', () => {
 
 test('reads times under "Date (UTC)" as UTC', () => {
   expect(describeCsvReadings('Date (UTC),kg\n2026-07-14 23:30,80')).toEqual([
+    '2026-07-15 00:30 80',
+  ]);
+});
+
+test('reads times under "Time (UTC)" as UTC', () => {
+  expect(describeCsvReadings('Date,Time (UTC),kg\n2026-07-14,23:30,80')).toEqual([
     '2026-07-15 00:30 80',
   ]);
 });

@@ -3,7 +3,9 @@ import { isExists } from 'date-fns/isExists';
 import { createTermSet } from '../normalize-text';
 import { findMonth } from './month-names';
 
-export type DateOrder = 'day-first' | 'month-first';
+const DATE_ORDERS = ['day-first', 'month-first', 'year-first'] as const;
+
+export type DateOrder = (typeof DATE_ORDERS)[number];
 
 /** `month` is 1 to 12. */
 export type CalendarDate = { year: number; month: number; day: number };
@@ -40,7 +42,11 @@ export function createUnambiguousDate(
   day: number,
 ): DatesByOrder | null {
   const date = createCalendarDate(year, month, day);
-  return date === null ? null : { 'day-first': date, 'month-first': date };
+  return date === null ? null : { 'day-first': date, 'month-first': date, 'year-first': date };
+}
+
+function rejectImpossibleDate(dates: DatesByOrder): DatesByOrder | null {
+  return DATE_ORDERS.some((dateOrder) => dates[dateOrder] !== null) ? dates : null;
 }
 
 function parseNumericDate(numberTexts: string[], isYearFirst: boolean): DatesByOrder | null {
@@ -48,12 +54,31 @@ function parseNumericDate(numberTexts: string[], isYearFirst: boolean): DatesByO
   if (isYearFirst) {
     return createUnambiguousDate(parseYear(first), Number(second), Number(third));
   }
-  const dayFirstDate = createCalendarDate(parseYear(third), Number(second), Number(first));
-  const monthFirstDate = createCalendarDate(parseYear(third), Number(first), Number(second));
-  if (dayFirstDate === null && monthFirstDate === null) {
-    return null;
+  return rejectImpossibleDate({
+    'day-first': createCalendarDate(parseYear(third), Number(second), Number(first)),
+    'month-first': createCalendarDate(parseYear(third), Number(first), Number(second)),
+    'year-first':
+      third.length <= 2
+        ? createCalendarDate(parseYear(first), Number(second), Number(third))
+        : null,
+  });
+}
+
+function parseNamedMonthDate(
+  numberTexts: string[],
+  month: number,
+  isYearFirst: boolean,
+): DatesByOrder | null {
+  const [first = '', second = ''] = numberTexts;
+  if (isYearFirst) {
+    return createUnambiguousDate(parseYear(first), month, Number(second));
   }
-  return { 'day-first': dayFirstDate, 'month-first': monthFirstDate };
+  const yearLastDate = createCalendarDate(parseYear(second), month, Number(first));
+  return rejectImpossibleDate({
+    'day-first': yearLastDate,
+    'month-first': yearLastDate,
+    'year-first': createCalendarDate(parseYear(first), month, Number(second)),
+  });
 }
 
 /**
@@ -75,15 +100,12 @@ export function parseCalendarDate(dateText: string): DatesByOrder | null {
     }
   }
 
-  const [first = '', second = ''] = numberTexts;
-  const isYearFirst = first.length === 4 || tokens[1] === '年' || tokens[1] === '년';
+  const isYearFirst = numberTexts[0]?.length === 4 || tokens[1] === '年' || tokens[1] === '년';
   if (numberTexts.length === 3 && namedMonth === null) {
     return parseNumericDate(numberTexts, isYearFirst);
   }
   if (numberTexts.length !== 2 || namedMonth === null) {
     return null;
   }
-  return isYearFirst
-    ? createUnambiguousDate(parseYear(first), namedMonth, Number(second))
-    : createUnambiguousDate(parseYear(second), namedMonth, Number(first));
+  return parseNamedMonthDate(numberTexts, namedMonth, isYearFirst);
 }

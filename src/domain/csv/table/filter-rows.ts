@@ -12,6 +12,7 @@ const SPLIT_NUMBER_PATTERN = /^\d+,\d+$/;
 function hasExtraCells(
   { cells }: CsvRow,
   columnCount: number,
+  delimiter: string,
   { value, note }: ValueAndNoteIndexes,
 ): boolean {
   if (cells.slice(columnCount).some((cell) => cell !== '')) {
@@ -20,13 +21,17 @@ function hasExtraCells(
   // A row typed by hand omits an empty last note, so its decimals can land there.
   const hasRoomForDecimals =
     cells.length > columnCount || (note === value + 1 && note === columnCount - 1);
-  return hasRoomForDecimals && SPLIT_NUMBER_PATTERN.test(`${cells[value]},${cells[value + 1]}`);
+  return (
+    hasRoomForDecimals &&
+    SPLIT_NUMBER_PATTERN.test(`${cells[value]}${delimiter}${cells[value + 1]}`)
+  );
 }
 
 /** Keeps the rows that fit the header and belong to one of `groupNames`, if those are given. */
 export function filterRows(
   datedRows: readonly DatedRow[],
   table: CsvTable,
+  delimiter: string,
   columnIndexes: ValueAndNoteIndexes,
   groupNames: readonly string[] | undefined,
 ): { includedRows: DatedRow[]; skippedRows: SkippedRow[] } {
@@ -36,7 +41,9 @@ export function filterRows(
     if (groupNames !== undefined && !groupNames.includes(getCell(row, groupIndex))) {
       return 'other-group';
     }
-    return hasExtraCells(row, table.headers.length, columnIndexes) ? 'extra-cells' : null;
+    return hasExtraCells(row, table.headers.length, delimiter, columnIndexes)
+      ? 'extra-cells'
+      : null;
   }
 
   const includedRows: DatedRow[] = [];

@@ -49,7 +49,12 @@ function findValueColumn(
   const candidateIndexes = [...headers.keys()].filter((index) => !reservedIndexes.includes(index));
   const namedIndexes = findValueColumns(headers, candidateIndexes, target);
   if (namedIndexes.length > 0) {
-    return getOnlyIndex(namedIndexes);
+    // "Time" with cells such as 07:30 can be the start of a run, whose duration has its own column.
+    const otherIndexes = candidateIndexes.filter((index) => !namedIndexes.includes(index));
+    const canBeTimeOfDay =
+      namedIndexes[0] === findTimeColumn(table, target) &&
+      findValueColumns(headers, otherIndexes, target).length > 0;
+    return canBeTimeOfDay ? null : getOnlyIndex(namedIndexes);
   }
   // With no name to look for, or none to look at, the only column of numbers holds the values.
   if (target.trackerType !== 'custom' && headers.some((header) => header !== '')) {

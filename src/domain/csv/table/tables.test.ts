@@ -54,6 +54,17 @@ describe('columns', () => {
     ]);
   });
 
+  test.each(['Elapsed time', 'Minutes'])(
+    'asks for the run time where "Time" can be a time of day beside "%s"',
+    (header) => {
+      const options = { trackerType: 'run-time', categoryId: 'time' };
+
+      expect(parseCsv(`Date,Time,${header}\n2026-03-14,07:30,24:37`, options).status).toBe(
+        'needs-columns',
+      );
+    },
+  );
+
   test('prefers a duration to a time of day as the run time', () => {
     const options = { trackerType: 'run-time', categoryId: 'time' };
 
@@ -89,7 +100,6 @@ describe('rows', () => {
     ['an unquoted decimal comma', '2026-03-14,68,4,', 'extra-cells'],
     ['decimals in place of its note', '2026-03-14,68,4', 'extra-cells'],
     ['an unquoted comma in its note', '2026-03-14,68.4,tired, slept badly', 'extra-cells'],
-    ['a note of 281 characters', `2026-03-14,80,${'x'.repeat(281)}`, 'note-too-long'],
   ])('skips a row with %s', (_, rowText, skipReason) => {
     expect(parseCsv(`Date,Weight (kg),Note\n2026-03-13,81,\n${rowText}`).skippedRows).toEqual([
       { lineNumber: 3, skipReason },
@@ -100,6 +110,23 @@ describe('rows', () => {
     expect(
       parseCsv(`Date,kg,Note\n2026-03-14,80,${'x'.repeat(280)}`).readings[0].note,
     ).toHaveLength(280);
+  });
+
+  test('keeps a reading whose note is too long, and reports the cut', () => {
+    expect(parseCsv(`Date,kg,Note\n2026-03-14,80,${'x'.repeat(281)}`)).toMatchObject({
+      readings: [{ valueBase: 80, note: `${'x'.repeat(279)}…` }],
+      skippedRows: [{ lineNumber: 2, skipReason: 'note-too-long' }],
+    });
+  });
+
+  test('does not cut a note inside an emoji', () => {
+    expect(parseCsv(`Date,kg,Note\n2026-03-14,80,${'🙂'.repeat(141)}`).readings[0].note).toBe(
+      `${'🙂'.repeat(139)}…`,
+    );
+  });
+
+  test('reads a number as a note where the delimiter is no comma', () => {
+    expect(describeCsvReadings('Date;kg;Note\n2026-03-14;80;5')).toEqual(['2026-03-14 00:00 80 5']);
   });
 
   test('counts blank lines and line breaks in notes in a line number', () => {

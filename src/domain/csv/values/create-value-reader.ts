@@ -1,7 +1,6 @@
-import type { TrackerUnit } from '../../trackers/tracker';
 import type { TrackerType } from '../../trackers/tracker-type';
-import { parseValueInput } from '../../trackers/value-input';
-import { setMinusSign } from '../../units/field-texts';
+import { getValueError } from '../../trackers/value-error';
+import { convertToBase } from '../../units/convert-value';
 import { getUnit, type UnitId } from '../../units/units';
 import type { AmbiguousNumberError, CsvOptions, SkipReason, UnitQuestion } from '../csv-types';
 import type { CsvRow } from '../table/parse-csv-rows';
@@ -30,17 +29,6 @@ function resolveUnits(
     clockUnitId: columnUnitId ?? options.unitId ?? null,
     isRunTime: options.trackerType === 'run-time',
   };
-}
-
-/** Returns the base value, or null where the reading editor would refuse `value`. */
-function convertValidValue(value: number, unitId: UnitId | null): number | null {
-  const unit = unitId === null ? null : getUnit(unitId);
-  const trackerUnit: TrackerUnit = unit
-    ? { categoryId: unit.categoryId, displayUnitId: unit.id }
-    : { categoryId: null, displayUnitId: null, unitLabel: '' };
-  const upperFieldTexts = unit?.compoundFields?.slice(1).map(() => '0') ?? [];
-  const fieldTexts = setMinusSign([...upperFieldTexts, String(Math.abs(value))], value < 0);
-  return parseValueInput(fieldTexts, trackerUnit, null).valueBase;
 }
 
 export function createValueReader(
@@ -85,8 +73,11 @@ export function createValueReader(
     if (value === 0 && BODY_TRACKER_TYPES.includes(trackerType)) {
       return 'not-measured';
     }
-    const valueBase = convertValidValue(value, unitId);
-    return valueBase === null ? 'out-of-range' : { status: 'ok', valueBase, unitId };
+    if (getValueError(value, unitId) !== null) {
+      return 'out-of-range';
+    }
+    const valueBase = unitId === null ? value : convertToBase(value, unitId);
+    return { status: 'ok', valueBase, unitId };
   }
 
   // Measurements repeat, and parsing one is the largest cost of a row.

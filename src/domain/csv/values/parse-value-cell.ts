@@ -25,8 +25,8 @@ const INVALID_CELL: ValueCell = { status: 'invalid' };
 /** Excludes "120/80", which is two measurements and no fraction. */
 const NUMBER_PATTERN = new RegExp(String.raw`^([-+−]?)(?!\d+ ?/)(${NUMBER_SOURCE})$`);
 const CLOCK_PATTERN = /^\d+:\d\d(:\d\d)?([.,]\d+)?$/;
-/** A spreadsheet takes "24:37" for hours and minutes, and saves it as "24:37:00". */
-const PADDED_DURATION_PATTERN = /^[1-9]\d:\d\d:00$/;
+/** A spreadsheet takes "24:37" or "7:30" for hours, and saves "24:37:00" or "07:30:00". */
+const PADDED_DURATION_PATTERN = /^(?:0[4-9]|[1-9]\d):\d\d:00$/;
 /** The label in "22.1%" and "58 bpm". */
 const UNIT_LABEL_PATTERN = /( ?%| [^\d\s]+)$/;
 const PACE_UNIT_IDS: UnitId[] = ['pace-per-kilometer', 'pace-per-mile'];

@@ -138,3 +138,9 @@ describe('a run time that a spreadsheet saved as 24:37:00', () => {
     expect(parseValues(csvText, { ...RUN_TIME, unitId: 'minute' })).toEqual([1477, 6728]);
   });
 });
+
+test('restores a mile time that a spreadsheet saved as 07:30:00', () => {
+  expect(
+    parseValues(buildCsv('Run time', ['07:30:00']), { ...RUN_TIME, unitId: 'minute' }),
+  ).toEqual([450]);
+});

@@ -8,6 +8,7 @@ import { QuantityText } from '@/components/quantity/quantity-text';
 import { Surface, SURFACE_BORDER_WIDTH } from '@/components/surface';
 import { Text } from '@/components/text';
 import { useContentWidth, useIsShortWindow } from '@/components/use-window-layout';
+import { formatCount } from '@/domain/numbers/format-count';
 import { localizeNumberText } from '@/domain/numbers/localize-number-text';
 import type { Measurement } from '@/domain/trackers/reading';
 import type { Tracker } from '@/domain/trackers/tracker';
@@ -26,6 +27,7 @@ type PreviewCardProps = {
   readings: readonly Measurement[];
   duplicateCount: number;
   skippedRowCount: number;
+  truncatedNoteCount: number;
 };
 
 const ILLUSTRATION_SIZE = 52;
@@ -43,6 +45,7 @@ export function PreviewCard({
   readings,
   duplicateCount,
   skippedRowCount,
+  truncatedNoteCount,
 }: PreviewCardProps): ReactElement {
   const locale = useLocale();
   const isShortWindow = useIsShortWindow();
@@ -55,6 +58,9 @@ export function PreviewCard({
       ? [`${localizeNumberText(String(duplicateCount), locale)} already added`]
       : []),
     ...(skippedRowCount > 0 ? [`${formatRowCount(skippedRowCount, locale)} skipped`] : []),
+    ...(truncatedNoteCount > 0
+      ? [`${formatCount(truncatedNoteCount, 'note', locale)} shortened`]
+      : []),
   ];
   return (
     <Surface style={styles.card}>

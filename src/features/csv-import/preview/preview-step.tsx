@@ -37,11 +37,16 @@ export function PreviewStep({ result, layout, context }: PreviewStepProps): Reac
   );
   const importOnce = useSingleCall(() => onImport(tracker, newReadings));
   const excessCount = totalReadingCount + newReadings.length - MAX_READING_COUNT;
+  const skippedRows = result.skippedRows.filter(({ skipReason }) => skipReason !== 'note-too-long');
+  const truncatedNoteRows = result.skippedRows.filter(
+    ({ skipReason }) => skipReason === 'note-too-long',
+  );
   const details = (
     <>
       <ColumnSection layout={layout} context={context} />
       <AnswerSection context={context} />
-      {result.skippedRows.length > 0 && <SkippedRowSection skippedRows={result.skippedRows} />}
+      <SkippedRowSection title="Skipped rows" skippedRows={skippedRows} />
+      <SkippedRowSection title="Shortened notes" skippedRows={truncatedNoteRows} />
     </>
   );
 
@@ -68,7 +73,8 @@ export function PreviewStep({ result, layout, context }: PreviewStepProps): Reac
           fileName={fileName}
           readings={newReadings}
           duplicateCount={result.readings.length - newReadings.length}
-          skippedRowCount={result.skippedRows.length}
+          skippedRowCount={skippedRows.length}
+          truncatedNoteCount={truncatedNoteRows.length}
         />
         {details}
       </ScreenScrollView>

@@ -10,14 +10,18 @@ import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/theme/text-styles';
 import { formatRowCount } from '../choice-labels';
 import { summarizeSkippedRows } from './summarize-skipped-rows';
 
+type SkippedRowSectionProps = { title: string; skippedRows: readonly SkippedRow[] };
+
 export function SkippedRowSection({
+  title,
   skippedRows,
-}: {
-  skippedRows: readonly SkippedRow[];
-}): ReactElement {
+}: SkippedRowSectionProps): ReactElement | null {
   const locale = useLocale();
+  if (skippedRows.length === 0) {
+    return null;
+  }
   return (
-    <ListSection title="Skipped rows">
+    <ListSection title={title}>
       {summarizeSkippedRows(skippedRows).map(({ reasonText, lineText, rowCount }) => (
         <ListRow
           key={reasonText}

@@ -14,28 +14,23 @@ import { QuestionLayout } from './question-layout';
 
 type DateOrderStepProps = { question: DateOrderQuestion; context: ImportContext };
 
-const DATE_ORDERS = ['day-first', 'month-first'] as const;
-
 export function DateOrderStep({ question, context }: DateOrderStepProps): ReactElement {
   const dateOptions = useDateOptions();
   return (
     <QuestionLayout
       title="Which date is this?"
-      message="The day or the month could come first. Your answer applies to every row."
+      message="It can be read in more than one order. Your answer applies to every row."
     >
       <ExampleCell text={question.exampleText} color={context.tracker.color} />
       <ListSection>
-        {DATE_ORDERS.map((dateOrder) => {
-          const { year, month, day } = question.exampleDates[dateOrder];
-          return (
-            <LinkRow
-              key={dateOrder}
-              title={formatFullDate(Date.UTC(year, month - 1, day) / DAY_MS, dateOptions)}
-              subtitle={DATE_ORDER_LABELS[dateOrder]}
-              onPress={() => context.onChoose({ dateOrder })}
-            />
-          );
-        })}
+        {question.exampleDates.map(({ dateOrder, year, month, day }) => (
+          <LinkRow
+            key={dateOrder}
+            title={formatFullDate(Date.UTC(year, month - 1, day) / DAY_MS, dateOptions)}
+            subtitle={DATE_ORDER_LABELS[dateOrder]}
+            onPress={() => context.onChoose({ dateOrder })}
+          />
+        ))}
       </ListSection>
     </QuestionLayout>
   );

@@ -9,15 +9,24 @@ import type { Tracker } from '@/domain/trackers/tracker';
 import { useDiscardConfirmation } from '@/hooks/use-discard-confirmation';
 import { useLocale } from '@/hooks/use-locale';
 
-type NewTrackerStepProps = { initialDraft: Tracker; onSubmit: (draft: Tracker) => void };
+type NewTrackerStepProps = {
+  draft: Tracker;
+  isEdited: boolean;
+  onChange: (draft: Tracker) => void;
+  onSubmit: (tracker: Tracker) => void;
+};
 
 /** The tracker stays a draft until its readings are imported. */
-export function NewTrackerStep({ initialDraft, onSubmit }: NewTrackerStepProps): ReactElement {
+export function NewTrackerStep({
+  draft,
+  isEdited,
+  onChange,
+  onSubmit,
+}: NewTrackerStepProps): ReactElement {
   const { regionCode } = useLocale();
-  const [draft, setDraft] = useState(initialDraft);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const nameErrorMessage = getTrackerNameError(draft.name);
-  useDiscardConfirmation(draft !== initialDraft);
+  useDiscardConfirmation(isEdited);
 
   function submitDraft(): void {
     setIsSubmitted(true);
@@ -34,7 +43,7 @@ export function NewTrackerStep({ initialDraft, onSubmit }: NewTrackerStepProps):
           tracker={draft}
           regionCode={regionCode}
           nameErrorMessage={isSubmitted ? nameErrorMessage : null}
-          onChange={setDraft}
+          onChange={onChange}
         />
       </ScreenScrollView>
       <ActionBar>
