@@ -1,22 +1,35 @@
-import type { ReactElement } from 'react';
-import { Modal } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { Modal, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { SheetPanel, type SheetPanelProps } from './sheet-panel';
 
 /** A picker or menu over the current screen. Mount it to open it, and unmount it in `onClose`. */
-export function BottomSheet(panelProps: SheetPanelProps): ReactElement {
+export function BottomSheet(panelProps: Omit<SheetPanelProps, 'onHide'>): ReactElement {
+  const [dismissal, setDismissal] = useState<{ finishClosing: () => void } | null>(null);
+
+  // iOS cannot present a screen or a share sheet until it has dismissed the Modal.
+  function dismissModal(finishClosing: () => void): void {
+    setDismissal({ finishClosing });
+  }
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      visible={dismissal === null}
+      onDismiss={dismissal?.finishClosing}
       onRequestClose={() => panelProps.onClose()}
     >
-      {/* On Android a Modal is a separate window, which needs its own gesture root. */}
-      <GestureHandlerRootView>
-        <SheetPanel {...panelProps} />
-      </GestureHandlerRootView>
+      {/* A Modal covers the whole window, so the insets of the screen below do not apply. */}
+      <SafeAreaProvider>
+        {/* On Android a Modal is a separate window, which needs its own gesture root. */}
+        <GestureHandlerRootView>
+          <SheetPanel {...panelProps} onHide={Platform.OS === 'ios' ? dismissModal : undefined} />
+        </GestureHandlerRootView>
+      </SafeAreaProvider>
     </Modal>
   );
 }

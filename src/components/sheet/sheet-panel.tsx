@@ -13,6 +13,8 @@ import { useSheetAnimation, type CloseSheet } from './use-sheet-animation';
 export type SheetPanelProps = SheetHeaderProps & {
   /** By default the sheet is as tall as its content. */
   isFullHeight?: boolean;
+  /** Called once the sheet is off screen. `onClose` then waits for a call of `finishClosing`. */
+  onHide?: (finishClosing: () => void) => void;
   children: (closeSheet: CloseSheet) => ReactNode;
 };
 
@@ -23,12 +25,18 @@ export function SheetPanel({
   isFullHeight = false,
   children,
   onClose,
+  onHide = (finishClosing) => finishClosing(),
   ...headerProps
 }: SheetPanelProps): ReactElement {
   const { colors, backdropColor } = useTheme();
   const { top } = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
-  const { offsetY, swipeGesture, closeSheet } = useSheetAnimation(windowHeight, onClose);
+  const { offsetY, swipeGesture, closeSheet } = useSheetAnimation(windowHeight, (afterClose) =>
+    onHide(() => {
+      onClose();
+      afterClose?.();
+    }),
+  );
   const backdropStyle = useAnimatedStyle(() => ({ opacity: 1 - offsetY.get() / windowHeight }));
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
 
@@ -41,7 +49,7 @@ export function SheetPanel({
         <Pressable focusable={false} onPress={() => closeSheet()} style={styles.fill} />
       </Animated.View>
       <Animated.View
-        aria-modal
+        accessibilityViewIsModal
         onAccessibilityEscape={() => closeSheet()}
         style={[
           styles.panel,

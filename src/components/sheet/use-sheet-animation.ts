@@ -21,14 +21,14 @@ const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 800;
 
 /** `hiddenOffsetY` is the downward offset at which the sheet is off screen. */
-export function useSheetAnimation(hiddenOffsetY: number, onClose: () => void): SheetAnimation {
+export function useSheetAnimation(
+  hiddenOffsetY: number,
+  onHide: (afterClose?: () => void) => void,
+): SheetAnimation {
   const offsetY = useSharedValue(hiddenOffsetY);
   const [closeRequest, setCloseRequest] = useState<{ afterClose?: () => void } | null>(null);
 
-  const finishClosing = useEffectEvent(() => {
-    onClose();
-    closeRequest?.afterClose?.();
-  });
+  const handleHide = useEffectEvent(() => onHide(closeRequest?.afterClose));
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -37,7 +37,7 @@ export function useSheetAnimation(hiddenOffsetY: number, onClose: () => void): S
       return undefined;
     }
     offsetY.set(withTiming(hiddenOffsetY, { duration: CLOSE_DURATION_MS }));
-    const timeoutId = setTimeout(() => finishClosing(), CLOSE_DURATION_MS);
+    const timeoutId = setTimeout(() => handleHide(), CLOSE_DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, [closeRequest, hiddenOffsetY, offsetY]);
 

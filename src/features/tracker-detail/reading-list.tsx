@@ -32,6 +32,8 @@ export function ReadingList({ display, header, onOpenReading }: ReadingListProps
       keyExtractor={(item) => item.reading.id}
       renderItem={({ item }) => <ReadingRow {...item} display={display} onOpen={onOpenReading} />}
       ListHeaderComponent={header}
+      // By default the list would take the first tap in the header's unit picker after a search.
+      keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       onEndReached={() => setMaxItemCount(Math.max(2 * items.length, maxItemCount))}
       onEndReachedThreshold={3}

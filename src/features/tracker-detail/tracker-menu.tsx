@@ -9,7 +9,6 @@ import { ExportRows } from '@/components/list/export-rows';
 import { ListSection } from '@/components/list/list-section';
 import { ScreenScrollView } from '@/components/screen/screen-scroll-view';
 import { BottomSheet } from '@/components/sheet/bottom-sheet';
-import type { CloseSheet } from '@/components/sheet/use-sheet-animation';
 import { showToast, type ToastContent } from '@/components/toast/show-toast';
 import { formatReadingCount } from '@/domain/trackers/format-tracker-value';
 import type { TrackerDisplay } from '@/domain/trackers/tracker-display';
@@ -20,17 +19,11 @@ import { useTrackerNavigation } from './use-tracker-navigation';
 
 type TrackerMenuProps = { display: TrackerDisplay; onClose: () => void };
 
-/** The menu closes last: iOS presents the share sheet from it, and would dismiss both together. */
-async function runExport(
-  exportCsv: () => Promise<ToastContent | null>,
-  closeSheet: CloseSheet,
-): Promise<void> {
+async function runExport(exportCsv: () => Promise<ToastContent | null>): Promise<void> {
   const toastContent = await exportCsv();
-  closeSheet(() => {
-    if (toastContent !== null) {
-      showToast(toastContent);
-    }
-  });
+  if (toastContent !== null) {
+    showToast(toastContent);
+  }
 }
 
 export function TrackerMenu({ display, onClose }: TrackerMenuProps): ReactElement {
@@ -64,8 +57,8 @@ export function TrackerMenu({ display, onClose }: TrackerMenuProps): ReactElemen
               <ExportRows
                 fileLabel="CSV"
                 subtitle={formatReadingCount(readings.length, display.formatOptions)}
-                onShare={() => runExport(shareCsv, closeSheet)}
-                onSave={canSaveCsv ? () => runExport(saveCsv, closeSheet) : undefined}
+                onShare={() => closeSheet(() => runExport(shareCsv))}
+                onSave={canSaveCsv ? () => closeSheet(() => runExport(saveCsv)) : undefined}
               />
             )}
             <ActionRow
