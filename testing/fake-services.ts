@@ -8,6 +8,7 @@ import type {
   HapticsService,
   LocaleService,
   Services,
+  TimeZoneService,
 } from '@/services/services';
 
 import { FakeDateTimePicker } from './fakes/fake-date-time-picker';
@@ -29,6 +30,7 @@ export type FakeServices = Services & {
   clipboard: FakeClipboard;
   files: FakeFiles;
   dialogs: FakeDialogs;
+  timeZone: jest.Mocked<TimeZoneService>;
   appearance: jest.Mocked<AppearanceService>;
 };
 
@@ -80,6 +82,7 @@ export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeS
     files: createFakeFiles(),
     dialogs: createFakeDialogs(),
     locale: createFakeLocale(),
+    timeZone: { hasChanged: jest.fn(() => false), reloadApp: jest.fn() },
     appearance: { setColorScheme: jest.fn(), setRootBackgroundColor: jest.fn() },
     DateTimePicker: FakeDateTimePicker,
     ...overrides,

@@ -20,6 +20,8 @@ export function createBrowserServices(): Services {
     files: browserFiles,
     dialogs: browserDialogs,
     locale: { getLocale: () => locale },
+    // A browser's Date follows the system's time zone.
+    timeZone: { hasChanged: () => false, reloadApp: async () => location.reload() },
     appearance: {
       setColorScheme: (colorScheme) =>
         rootStyle.setProperty(

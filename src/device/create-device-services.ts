@@ -8,6 +8,7 @@ import { deviceFiles } from './device-files';
 import { deviceHaptics } from './device-haptics';
 import { deviceLocale } from './device-locale';
 import { deviceStorage } from './device-storage';
+import { createDeviceTimeZone } from './device-time-zone';
 import { scheduleTemporaryFileCleanup } from './temporary-files';
 
 export function createDeviceServices(): Services {
@@ -20,6 +21,7 @@ export function createDeviceServices(): Services {
     files: deviceFiles,
     dialogs: deviceDialogs,
     locale: deviceLocale,
+    timeZone: createDeviceTimeZone(),
     appearance: deviceAppearance,
     DateTimePicker: DeviceDateTimePicker,
   };

@@ -28,6 +28,12 @@ function buildProps(): DateTimePickerProps {
 }
 
 describeOnPlatform('ios', () => {
+  test('offers no date before 1900', () => {
+    render(<DeviceDateTimePicker {...buildProps()} />);
+
+    expect(screen.root.props.minimumDate.getFullYear()).toBe(1900);
+  });
+
   test('reports a selection and stays open', () => {
     const props = buildProps();
     render(<DeviceDateTimePicker {...props} />);

@@ -6,6 +6,9 @@ import type { DateTimePickerProps } from '@/services/services';
 
 import { deviceLocale } from './device-locale';
 
+/** The default minimum of Android's dialog. With none, the iOS wheels go back to the year 1. */
+const MINIMUM_DATE = new Date(1900, 0, 1);
+
 function IosDateTimePicker({
   mode,
   value,
@@ -19,6 +22,7 @@ function IosDateTimePicker({
       display="spinner"
       mode={mode}
       value={value}
+      minimumDate={MINIMUM_DATE}
       maximumDate={maximumDate}
       themeVariant={colorScheme}
       accentColor={accentColor}

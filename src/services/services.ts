@@ -76,6 +76,13 @@ export type LocaleService = {
   getLocale: () => DeviceLocale;
 };
 
+export type TimeZoneService = {
+  /** True if the device has left the time zone that `Date` uses. */
+  hasChanged: () => boolean;
+  /** Restarts the JavaScript runtime, which discards everything that is not stored. */
+  reloadApp: () => Promise<void>;
+};
+
 export type AppearanceService = {
   /** Sets the color scheme of native dialogs, pickers and the keyboard. */
   setColorScheme: (colorScheme: 'system' | 'light' | 'dark') => void;
@@ -91,6 +98,7 @@ export type Services = {
   files: FileService;
   dialogs: DialogService;
   locale: LocaleService;
+  timeZone: TimeZoneService;
   appearance: AppearanceService;
   /** Mounted while picking. iOS draws it inline; Android opens a dialog and draws nothing. */
   DateTimePicker: ComponentType<DateTimePickerProps>;

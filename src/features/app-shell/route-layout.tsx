@@ -8,6 +8,7 @@ import { selectHasSaveFailed } from '@/store/save-status-slice';
 import { useAppSelector } from '@/store/store-hooks';
 
 import { SaveFailureBanner } from './save-failure-banner';
+import { useTimeZoneReload } from './use-time-zone-reload';
 
 type RouteLayoutProps = {
   presentation: NativeStackNavigationOptions['presentation'];
@@ -23,8 +24,11 @@ export function RouteLayout({ presentation, children }: RouteLayoutProps): React
   // A page sheet starts below the status bar and ignores the top inset, so there the banner is
   // laid out above the screen. Elsewhere it covers the top, and counts as part of the inset.
   const isPageSheet = presentation === 'modal' && Platform.OS !== 'android';
-  const topInset = hasSaveFailed ? Math.max(insets.top, bannerHeight) : insets.top;
+  const statusBarInset = isPageSheet ? 0 : insets.top;
+  const topInset = hasSaveFailed ? Math.max(statusBarInset, bannerHeight) : statusBarInset;
   const contentInsets = useMemo(() => ({ ...insets, top: topInset }), [insets, topInset]);
+  // Only a route with a presentation has a form.
+  useTimeZoneReload(isFocused && presentation === undefined);
 
   return (
     <SafeAreaInsetsContext value={contentInsets}>
@@ -33,7 +37,7 @@ export function RouteLayout({ presentation, children }: RouteLayoutProps): React
           onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}
           style={!isPageSheet && styles.overlay}
         >
-          <SaveFailureBanner topInset={isPageSheet ? 0 : insets.top} isFocused={isFocused} />
+          <SaveFailureBanner topInset={statusBarInset} isFocused={isFocused} />
         </View>
       )}
       {children}
