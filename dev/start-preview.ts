@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { AccessibilityInfo } from 'react-native';
 
 import { createApp } from '@/create-app';
 import { createStorageEntries } from '@/persistence/storage-entries';
@@ -21,6 +22,8 @@ export async function startPreview(): Promise<void> {
   emulateWindowDimensions(fontScale);
   emulateFontScale(fontScale);
   emulateLongPress();
+  // react-native-web always reports a screen reader.
+  AccessibilityInfo.isScreenReaderEnabled = async () => false;
   window.isStorageFull = searchParams.has('storageFull');
   registerRootComponent(createApp(services));
 }

@@ -1,4 +1,6 @@
-import { AccessibilityInfo, type AccessibilityProps } from 'react-native';
+import { type AccessibilityProps } from 'react-native';
+
+import { announceMessage } from './announce-message';
 
 type AccessibilityAction = { label: string; onSelect: () => void };
 
@@ -28,7 +30,7 @@ export function createMoveActions(
       label,
       onSelect: () => {
         moveItem(toIndex);
-        AccessibilityInfo.announceForAccessibility(`Position ${toIndex + 1} of ${itemCount}`);
+        announceMessage(`Position ${toIndex + 1} of ${itemCount}`);
       },
     }));
 }

@@ -52,5 +52,6 @@ const styles = StyleSheet.create({
     paddingRight: 12,
     borderRadius: PILL_RADIUS,
   },
-  value: { flexShrink: 1 },
+  // iOS fits the font but not lineHeight, so a line a fraction too tall shrinks to 4 points.
+  value: { flexShrink: 1, lineHeight: undefined },
 });

@@ -1,8 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, type StyleProp, type TextStyle } from 'react-native';
+import { type StyleProp, type TextStyle } from 'react-native';
 
 import type { TextVariant } from '@/theme/text-styles';
 
+import { announceMessage } from './announce-message';
 import { Text } from './text';
 
 type ErrorTextProps = { message: string; variant?: TextVariant; style?: StyleProp<TextStyle> };
@@ -10,7 +11,7 @@ type ErrorTextProps = { message: string; variant?: TextVariant; style?: StylePro
 /** Shows `message` and announces it to a screen reader. */
 export function ErrorText({ message, variant = 'caption', style }: ErrorTextProps): ReactElement {
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
+    announceMessage(message);
   }, [message]);
 
   return (

@@ -1,15 +1,20 @@
 import type { ReactElement, Ref } from 'react';
 import {
+  Platform,
   StyleSheet,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
 
+import { applyOpacity } from '@/theme/apply-opacity';
 import { MIN_TOUCH_SIZE } from '@/theme/metrics';
 import { MAX_FONT_SCALE, TEXT_STYLES } from '@/theme/text-styles';
 import { useTheme } from '@/theme/use-theme';
 
 export type TextInputProps = NativeTextInputProps & { ref?: Ref<NativeTextInput> };
+
+/** iOS makes the highlight translucent by itself. Android draws the color as given. */
+const SELECTION_OPACITY = Platform.OS === 'android' ? 0.35 : 1;
 
 /** A themed input with no frame. */
 export function TextInput({ style, ...inputProps }: TextInputProps): ReactElement {
@@ -18,7 +23,9 @@ export function TextInput({ style, ...inputProps }: TextInputProps): ReactElemen
     <NativeTextInput
       keyboardAppearance={colorScheme}
       placeholderTextColor={colors.textMuted}
-      selectionColor={colors.accentFill}
+      cursorColor={colors.accentFill}
+      selectionHandleColor={colors.accentFill}
+      selectionColor={applyOpacity(colors.accentFill, SELECTION_OPACITY)}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...inputProps}
       style={[styles.input, { color: colors.text }, style]}

@@ -41,6 +41,8 @@ export function CardFrame({
     <Surface style={[{ width, height }, isPressed && styles.pressed]}>
       <Pressable
         role={onPress ? 'button' : undefined}
+        // TalkBack offers to activate any focusable Pressable.
+        focusable={onPress !== undefined}
         aria-label={spokenText}
         accessibilityActions={accessibilityActions.map(({ label }) => ({ name: label, label }))}
         onAccessibilityAction={({ nativeEvent }) =>

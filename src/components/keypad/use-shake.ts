@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { AccessibilityInfo, type ViewStyle } from 'react-native';
+import type { ViewStyle } from 'react-native';
 import {
   useAnimatedStyle,
   useSharedValue,
@@ -9,6 +9,8 @@ import {
 } from 'react-native-reanimated';
 
 import { ANIMATION_DURATION_MS } from '@/theme/metrics';
+
+import { announceMessage } from '../announce-message';
 
 const SHAKE_OFFSETS = [-8, 8, -5, 5, 0];
 
@@ -22,7 +24,7 @@ export function useShake(): Shake {
   const startShake = useCallback(() => {
     const duration = ANIMATION_DURATION_MS / SHAKE_OFFSETS.length;
     offsetX.set(withSequence(...SHAKE_OFFSETS.map((offset) => withTiming(offset, { duration }))));
-    AccessibilityInfo.announceForAccessibility('That key does not fit here');
+    announceMessage('That key does not fit here');
   }, [offsetX]);
 
   return { shakeStyle, startShake };

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '@/theme/use-theme';
 
+import { useBackButton } from '../use-back-button';
 import { SheetHeader, type SheetHeaderProps } from './sheet-header';
 
 /**
@@ -17,9 +18,13 @@ export function SheetScreen({
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const isFullScreen = Platform.OS === 'android';
+  useBackButton(headerProps.onBack);
+
   return (
     <View
-      onAccessibilityEscape={headerProps.onClose}
+      // A collapsable view is not its children's native parent, so it gets no escape gesture.
+      collapsable={false}
+      onAccessibilityEscape={headerProps.onBack ?? headerProps.onClose}
       style={[
         styles.screen,
         { paddingTop: isFullScreen ? top : 0, backgroundColor: colors.background },

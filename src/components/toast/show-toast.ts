@@ -1,6 +1,8 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
+import { announceMessage } from '../announce-message';
+
 export type ToastContent = {
   message: string;
   isError?: boolean;
@@ -10,6 +12,8 @@ export type ToastContent = {
 const CONFIRMATION_DURATION_MS = 2200;
 const ERROR_DURATION_MS = 4500;
 const ACTION_DURATION_MS = 7000;
+/** A screen reader user first has to find the action. */
+const SCREEN_READER_ACTION_DURATION_MS = 30_000;
 
 let activeToast: { content: ToastContent; expiresAtMs: number } | null = null;
 
@@ -36,11 +40,23 @@ export function presentActiveToast(): void {
   });
 }
 
+async function extendDurationForScreenReader(content: ToastContent): Promise<void> {
+  if ((await AccessibilityInfo.isScreenReaderEnabled()) && activeToast?.content === content) {
+    activeToast.expiresAtMs = Date.now() + SCREEN_READER_ACTION_DURATION_MS;
+    presentActiveToast();
+  }
+}
+
 /** The toast outlives the screen that showed it, so a sheet can show one and then close. */
 export function showToast(content: ToastContent): void {
   activeToast = { content, expiresAtMs: Date.now() + getDurationMs(content) };
-  AccessibilityInfo.announceForAccessibility(content.message);
   presentActiveToast();
+  if (content.action === undefined) {
+    announceMessage(content.message);
+  } else {
+    announceMessage(`${content.message}. ${content.action.label} is available.`);
+    void extendDurationForScreenReader(content);
+  }
 }
 
 export function hideToast(): void {

@@ -1,7 +1,8 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { announceMessage } from '@/components/announce-message';
 import { Button } from '@/components/button';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
@@ -31,7 +32,7 @@ export function SaveFailureBanner({ topInset, isFocused }: SaveFailureBannerProp
 
   useEffect(() => {
     if (isFocused) {
-      AccessibilityInfo.announceForAccessibility(MESSAGE);
+      announceMessage(MESSAGE);
     }
   }, [isFocused]);
 

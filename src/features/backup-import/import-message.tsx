@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
+import { announceMessage } from '@/components/announce-message';
 import { EmptyState } from '@/components/empty-state';
 import { FileIllustration } from '@/components/illustrations/file-illustration';
 import { NoMatchIllustration } from '@/components/illustrations/no-match-illustration';
@@ -28,7 +28,7 @@ export function ImportMessage({
   const hasIllustration = !(isShortWindow && isCompact);
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
+    announceMessage(`${title}. ${message}`);
   }, [title, message]);
 
   return (

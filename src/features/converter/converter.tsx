@@ -13,8 +13,10 @@ import { getActiveUnit } from '@/domain/converter/converter-state';
 import { formatInUnit } from '@/domain/converter/format-conversion';
 import { canEnterFraction } from '@/domain/keypad/keypad-state';
 import { getSpokenText } from '@/domain/units/formatted-quantity';
+import { useDelayedAnnouncement } from '@/hooks/use-delayed-announcement';
 import { useHaptics } from '@/hooks/use-haptics';
 import { useNumberFormat } from '@/hooks/use-number-format';
+import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { SCREEN_MARGIN } from '@/theme/metrics';
 
 import { ConverterHeader } from './converter-header';
@@ -37,6 +39,7 @@ export function Converter({
 }: ConverterProps): ReactElement {
   const formatOptions = useNumberFormat();
   const playHaptic = useHaptics();
+  const { closeScreen } = useScreenNavigation();
   const bottomInset = useBottomInset();
   const innerWidth = useContentWidth() - 2 * SURFACE_BORDER_WIDTH;
   const { keyHeight, sectionGap } = useConverterLayout();
@@ -51,6 +54,10 @@ export function Converter({
   const chooseIngredient = useCallback(() => setPickerTarget('ingredient'), []);
   const { conversion, activeSide, keypad } = state;
   const activeUnit = getActiveUnit(state);
+  const resultUnitId = activeSide === 'from' ? conversion.toUnitId : conversion.fromUnitId;
+  const spokenValue = getSpokenText(formatInUnit(conversion, activeUnit.id, formatOptions));
+  const spokenResult = getSpokenText(formatInUnit(conversion, resultUnitId, formatOptions));
+  useDelayedAnnouncement(`${spokenValue} is ${spokenResult}`);
 
   function handleRulerStep(nextConversion: Conversion): void {
     playHaptic('tick');
@@ -58,7 +65,7 @@ export function Converter({
   }
 
   return (
-    <Screen>
+    <Screen onEscape={closeScreen}>
       <ConverterHeader
         categoryId={conversion.categoryId}
         ingredientId={conversion.ingredientId}
@@ -80,7 +87,7 @@ export function Converter({
             <ConversionRuler
               conversion={conversion}
               side={activeSide}
-              spokenValue={getSpokenText(formatInUnit(conversion, activeUnit.id, formatOptions))}
+              spokenValue={spokenValue}
               separators={formatOptions}
               width={innerWidth}
               onStep={handleRulerStep}

@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
+import { announceMessage } from '@/components/announce-message';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { FileIllustration } from '@/components/illustrations/file-illustration';
@@ -32,7 +32,7 @@ export function MessageStep({
   const Illustration = isError ? NoMatchIllustration : FileIllustration;
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
+    announceMessage(`${title}. ${message}`);
   }, [title, message]);
 
   return (

@@ -1,24 +1,14 @@
-import { useEffect, type ReactElement } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useBackButton } from '@/components/use-back-button';
 import { SCREEN_MARGIN } from '@/theme/metrics';
 
 type ExitProps = { onExit: () => void };
 
 const SWIPE_DISTANCE = 30;
-
-function BackButtonListener({ onExit }: ExitProps): null {
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onExit();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onExit]);
-  return null;
-}
 
 /** The root screen of an iOS stack has no back swipe of its own. */
 function EdgeSwipeArea({ onExit }: ExitProps): ReactElement {
@@ -36,12 +26,9 @@ function EdgeSwipeArea({ onExit }: ExitProps): ReactElement {
 }
 
 /** Calls `onExit` on the platform's gesture for going back. */
-export function ReorderExitGestures({ onExit }: ExitProps): ReactElement {
-  return Platform.OS === 'android' ? (
-    <BackButtonListener onExit={onExit} />
-  ) : (
-    <EdgeSwipeArea onExit={onExit} />
-  );
+export function ReorderExitGestures({ onExit }: ExitProps): ReactElement | null {
+  useBackButton(onExit);
+  return Platform.OS === 'android' ? null : <EdgeSwipeArea onExit={onExit} />;
 }
 
 const styles = StyleSheet.create({

@@ -13,10 +13,10 @@ import { useIsShortWindow } from '@/components/use-window-layout';
 import type { QueryMatch } from '@/domain/query/match-query';
 import { lowercaseUnitName } from '@/domain/units/formatted-quantity';
 import { getUnit } from '@/domain/units/units';
+import { useDelayedAnnouncement } from '@/hooks/use-delayed-announcement';
 import { CARD_PADDING } from '@/theme/metrics';
 
 import { ResultButton } from './result-button';
-import { useDelayedAnnouncement } from './use-delayed-announcement';
 import { useResult } from './use-result';
 
 type PrimaryResultProps = { match: QueryMatch; assumedName: string | null };

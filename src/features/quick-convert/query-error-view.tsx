@@ -8,6 +8,7 @@ import { Text } from '@/components/text';
 import type { QueryError } from '@/domain/query/diagnose-query';
 import type { QueryLocale } from '@/domain/query/match-query';
 import type { CategoryId } from '@/domain/units/category-id';
+import { useDelayedAnnouncement } from '@/hooks/use-delayed-announcement';
 import { useLocale } from '@/hooks/use-locale';
 import { CARD_PADDING } from '@/theme/metrics';
 import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/theme/text-styles';
@@ -20,7 +21,6 @@ import {
   listUnitSuggestions,
   type Suggestion,
 } from './suggestions';
-import { useDelayedAnnouncement } from './use-delayed-announcement';
 
 type QueryErrorViewProps = {
   query: string;

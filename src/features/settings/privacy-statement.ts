@@ -20,7 +20,7 @@ export const PRIVACY_STATEMENT: readonly { icon: LucideIcon; title: string; text
   {
     icon: Cloud,
     title: 'Your phone’s own backup',
-    text: 'An iPhone’s backup, in iCloud or on a computer, may hold your Units data. Android’s cloud backup doesn’t.',
+    text: 'An iPhone’s backup, in iCloud or on a computer, may hold your Units data. Android’s cloud backup doesn’t, but a direct transfer to a new phone may copy it.',
   },
   {
     icon: ArchiveRestore,

@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { announceMessage } from '@/components/announce-message';
 import { ActionBar } from '@/components/screen/action-bar';
 import { ScreenScrollView } from '@/components/screen/screen-scroll-view';
 import { Text } from '@/components/text';
@@ -22,7 +23,7 @@ export function QuestionLayout({
   const isShortWindow = useIsShortWindow();
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
+    announceMessage(title);
   }, [title]);
 
   return (
