@@ -20,6 +20,10 @@ test.each([
   ['24:37', 'hour-minute-second', 'second', 'hour-minute-second', ['0', '24', '37']],
   [`5'11"`, 'meter', 'centimeter', 'foot-inch', ['5', '11']],
   ['⅔ cup', 'us-cup', 'liter', 'us-cup', ['2/3']],
+  ['5.5', 'foot-inch', 'centimeter', 'foot-inch', ['5', '6']],
+  ['3/4', 'inch', 'fractional-inch', 'inch', ['3/4']],
+  ['2', 'butter-stick', 'us-cup', 'butter-stick', ['2']],
+  ['1:30', 'minute', 'second', 'hour-minute-second', ['0', '1', '30']],
   ['2 pints', 'us-pint', 'liter', 'us-pint', ['2']],
 ])('pastes %j into %s', (text, fromUnitId, toUnitId, unitId, fieldTexts) => {
   expect(pasteText(text, fromUnitId, toUnitId).conversion).toMatchObject({

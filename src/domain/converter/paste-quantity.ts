@@ -1,13 +1,9 @@
-import { canTakeIngredient } from '../ingredients/convert-with-ingredient';
-import {
-  createMatchConversion,
-  matchQuery,
-  type QueryLocale,
-  type QueryMatch,
-} from '../query/match-query';
+import { canTakeIngredient, isSameCategory } from '../ingredients/convert-with-ingredient';
+import { normalizeFieldTexts } from '../keypad/normalize-field-texts';
+import { createMatchConversion, matchQuery, type QueryLocale } from '../query/match-query';
 import type { CategoryId } from '../units/category-id';
 import { getUnit, type Unit } from '../units/units';
-import type { Conversion } from './conversion';
+import type { Conversion, QuantityInput } from './conversion';
 import { getActiveUnit, type ConverterState } from './converter-state';
 import { changeUnitKeepingQuantity, getSelectableUnits } from './edit-conversion';
 
@@ -19,14 +15,32 @@ type PasteResult =
 const BARE_NUMBER_PATTERN = /^[-−+\d\s.,:/e¼-¾⅓-⅞]+$/i;
 
 /** A number with no unit is in `activeUnit`, and goes to its first field as a typed one does. */
-function parsePastedText(text: string, activeUnit: Unit, locale: QueryLocale): QueryMatch[] {
+function parseBareNumber(
+  text: string,
+  activeUnit: Unit,
+  locale: QueryLocale,
+): QuantityInput | null {
   if (!BARE_NUMBER_PATTERN.test(text)) {
-    return matchQuery(text, locale);
+    return null;
   }
   const firstField = activeUnit.notation === 'pace' ? undefined : activeUnit.compoundFields?.[0];
   const { symbol } = firstField ?? activeUnit;
   // A duration such as "1:52:08" takes no symbol.
-  return [`${text} ${symbol}`, text].flatMap((query) => matchQuery(query, locale));
+  const sources = [`${text} ${symbol}`, text]
+    .flatMap((query) => matchQuery(query, locale))
+    .map(({ source }) => source)
+    .filter(({ unitId }) => isSameCategory(unitId, activeUnit.id));
+  const source = sources.find(({ unitId }) => unitId === activeUnit.id) ?? sources[0];
+  if (source === undefined) {
+    return null;
+  }
+  const unit = source.fieldTexts.length === 1 ? activeUnit : getUnit(source.unitId);
+  return { unitId: unit.id, fieldTexts: normalizeFieldTexts(source.fieldTexts, unit) };
+}
+
+function pasteInput({ conversion, activeSide }: ConverterState, input: QuantityInput): PasteResult {
+  const changedConversion = changeUnitKeepingQuantity(conversion, activeSide, input.unitId);
+  return { status: 'ok', conversion: { ...changedConversion, input } };
 }
 
 /** Puts the quantity in `text`, with its own unit, on the active side. */
@@ -35,10 +49,14 @@ export function pasteQuantity(
   text: string,
   locale: QueryLocale,
 ): PasteResult {
-  const { conversion, activeSide } = state;
+  const { conversion } = state;
   const activeUnit = getActiveUnit(state);
-  const matches = parsePastedText(text.trim(), activeUnit, locale);
-  const pastedConversions = matches.map(createMatchConversion);
+  const bareInput = parseBareNumber(text.trim(), activeUnit, locale);
+  if (bareInput !== null) {
+    return pasteInput(state, bareInput);
+  }
+
+  const pastedConversions = matchQuery(text.trim(), locale).map(createMatchConversion);
   const [bestConversion] = pastedConversions;
   if (bestConversion === undefined) {
     return { status: 'no-quantity' };
@@ -55,6 +73,5 @@ export function pasteQuantity(
   if (input === undefined) {
     return { status: 'other-category', categoryId: bestConversion.categoryId };
   }
-  const changedConversion = changeUnitKeepingQuantity(conversion, activeSide, input.unitId);
-  return { status: 'ok', conversion: { ...changedConversion, input } };
+  return pasteInput(state, input);
 }

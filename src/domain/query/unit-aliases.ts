@@ -107,7 +107,7 @@ export const UNIT_ALIASES: UnitAliases = {
 /** These apply in this letter case only, and before any other name. */
 export const CASE_SENSITIVE_ALIASES: UnitAliases = {
   K: ['kelvin', 'kilometer'],
-  T: ['tonne', 'us-tablespoon'],
+  T: ['tonne', 'us-tablespoon', 'metric-tablespoon'],
   b: ['bit', 'byte'],
   Mb: ['megabit', 'megabyte'],
   Gb: ['gigabit', 'gigabyte'],

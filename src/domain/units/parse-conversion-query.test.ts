@@ -106,6 +106,12 @@ describe('ingredients', () => {
 });
 
 describe('ambiguous units', () => {
+  test('a capital T is a tablespoon where spoons are metric', () => {
+    const [unitId] = listSourceUnitIds('1 T sugar', { regionCode: 'AU', decimalSeparator: '.' });
+
+    expect(unitId).toBe('metric-tablespoon');
+  });
+
   test.each([
     ['pint', UK, ['uk-pint', 'us-pint']],
     ['pint', US, ['us-pint', 'uk-pint']],

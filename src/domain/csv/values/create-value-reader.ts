@@ -41,7 +41,7 @@ export function createValueReader(
   const exampleText = valueTexts.find((text) => findAmbiguousSeparator(text) !== null);
   const detectedSeparator =
     exampleText === undefined
-      ? '.'
+      ? (detectDecimalSeparator(valueTexts, null, delimiter) ?? '.')
       : detectDecimalSeparator(valueTexts, findAmbiguousSeparator(exampleText), delimiter);
   const decimalSeparator = detectedSeparator ?? options.decimalSeparator;
   if (decimalSeparator === undefined) {
