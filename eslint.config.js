@@ -45,7 +45,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['*.ts', '{src,dev}/**/*.{ts,tsx}'],
+    files: ['*.ts', '{src,dev,benchmarks}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],

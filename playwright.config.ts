@@ -40,6 +40,13 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
+    {
+      name: 'benchmark',
+      testDir: 'benchmarks/screens',
+      testMatch: '*.bench.ts',
+      workers: 1,
+      timeout: 600_000,
+    },
     ...SCREENSHOT_VARIANTS.map(({ name, viewport, colorScheme }) => ({
       name,
       testMatch: 'states/*.states.ts',
