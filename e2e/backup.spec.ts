@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { openApp } from './support/open-app';
+import { tapButton } from './support/tap-control';
 
 function readStorage() {
   return Object.fromEntries(
@@ -12,15 +13,15 @@ test('moves the demo data to a fresh install through a backup file', async ({ pa
   await openApp(page, { route: '/settings?demo' });
   const expectedStorage = await page.evaluate(readStorage);
   const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Export a backup' }).click();
+  await tapButton(page, 'Export a backup');
   const backupPath = await (await download).path();
   await page.evaluate(() => localStorage.clear());
 
   await page.goto('/backup-import');
   const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose file' }).click();
+  await tapButton(page, 'Choose file');
   await (await fileChooser).setFiles(backupPath);
-  await page.getByRole('button', { name: 'Restore backup' }).click();
+  await tapButton(page, 'Restore backup');
 
   await expect(page.getByRole('button', { name: /^Everyday/ })).toBeVisible();
   expect(await page.evaluate(readStorage)).toEqual(expectedStorage);

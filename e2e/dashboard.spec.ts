@@ -5,8 +5,9 @@ import { createStorageEntries } from '@/persistence/storage-entries';
 import { buildState } from '@testing/builders';
 import { buildNumberedCards, buildNumberedDashboards } from '@testing/dashboard-builders';
 
-import { getCard, openCardMenu, tapButton } from './support/dashboard';
+import { getCard, openCardMenu } from './support/dashboard';
 import { openApp } from './support/open-app';
+import { tapButton } from './support/tap-control';
 import { dragByTouch, startTouch } from './support/touch';
 
 const HOLD_DURATION_MS = 700;
@@ -70,7 +71,7 @@ test('holding a dragged card at the bottom edge scrolls the grid', async ({ page
   await tapButton(page, 'Edit');
 
   const touch = await startTouch(getCard(page, 'Card 1'), HOLD_DURATION_MS);
-  await touch.moveBy({ deltaY: 540 });
+  await touch.moveTouch({ deltaY: 540 });
 
   await expect(getCard(page, 'Card 8')).toBeInViewport();
 });

@@ -3,8 +3,8 @@ import type { ConverterCard, TrackerCard } from '@/domain/dashboards/card';
 import type { Dashboard } from '@/domain/dashboards/dashboard';
 import type { PersistedState } from '@/domain/persisted-state';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
-import { compareTimestamps } from '@/domain/timestamp';
 import type { Reading } from '@/domain/trackers/reading';
+import { compareByTakenAt } from '@/domain/trackers/sorted-readings';
 import type { Tracker } from '@/domain/trackers/tracker';
 
 // With these defaults, one record of each kind refers to the others.
@@ -100,7 +100,7 @@ type StateOverrides = Partial<Omit<PersistedState, 'settings'>> & {
 
 function groupReadings(readings: Reading[]): Record<string, Reading[]> {
   const readingsByTrackerId: Record<string, Reading[]> = {};
-  for (const reading of [...readings].sort((a, b) => compareTimestamps(a.takenAt, b.takenAt))) {
+  for (const reading of [...readings].sort(compareByTakenAt)) {
     (readingsByTrackerId[reading.trackerId] ??= []).push(reading);
   }
   return readingsByTrackerId;

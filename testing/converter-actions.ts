@@ -2,14 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { TICK_SPACING } from '@/components/ruler/ruler-metrics';
 
-import { advanceTime } from './advance-time';
+import { advanceTime, TRANSITION_DURATION_MS } from './advance-time';
 import { buildConverterCard, buildState } from './builders';
 import { createFakeServices, type FakeServices } from './fake-services';
 import { dragPanGesture } from './gestures';
 import { renderAppWithState } from './stored-state';
-
-/** Longer than a sheet's exit or the ruler's snap, and shorter than the delay of a save. */
-const ANIMATION_TIMEOUT_MS = 200;
 
 /** Stores one card, and starts the app in its converter. */
 export function renderConverter(
@@ -30,7 +27,7 @@ export async function selectPickerOption(
 ): Promise<void> {
   fireEvent.press(screen.getByLabelText(controlLabel));
   fireEvent.press(screen.getByRole('radio', { name: optionName }));
-  await advanceTime(ANIMATION_TIMEOUT_MS);
+  await advanceTime(TRANSITION_DURATION_MS);
 }
 
 /** A positive `stepCount` raises the value. Resolves when a ruler that does not coast is at rest. */
@@ -40,5 +37,5 @@ export async function dragRuler(
   options: { frameCount?: number; velocityX?: number } = {},
 ): Promise<void> {
   await dragPanGesture(rulerLabel, { translationX: -stepCount * TICK_SPACING, ...options });
-  await advanceTime(ANIMATION_TIMEOUT_MS);
+  await advanceTime(TRANSITION_DURATION_MS);
 }

@@ -1,10 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 
 import type { Reading } from '@/domain/trackers/reading';
 import type { Tracker } from '@/domain/trackers/tracker';
 
-import { advanceTime } from './advance-time';
 import { buildState, buildTracker, buildTrackerCard } from './builders';
 import type { FakeServices } from './fake-services';
 import { readStoredState, renderAppWithState } from './stored-state';
@@ -14,9 +13,6 @@ type RenderTrackerOptions = Parameters<typeof renderAppWithState>[1] & {
   tracker?: Partial<Tracker>;
   readings?: Reading[];
 };
-
-/** Long enough for a sheet to close. */
-const TRANSITION_DURATION_MS = 200;
 
 /** Starts the app with one tracker and its card, by default on the tracker's screen. */
 export function renderTracker({
@@ -30,14 +26,6 @@ export function renderTracker({
     readings,
   });
   return renderAppWithState(state, { initialUrl: '/tracker/tracker-1', now: NOW, ...options });
-}
-
-export async function pressControl(
-  role: 'button' | 'radio' | 'switch',
-  name: string | RegExp,
-): Promise<void> {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(TRANSITION_DURATION_MS);
 }
 
 export function getChart(): ReactTestInstance {

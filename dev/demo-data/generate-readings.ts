@@ -1,6 +1,7 @@
 import { set } from 'date-fns/set';
 import { subDays } from 'date-fns/subDays';
 
+import { createReadingTime } from '@/domain/trackers/local-time';
 import type { Reading } from '@/domain/trackers/reading';
 
 type ReadingSeries = {
@@ -44,15 +45,13 @@ export function generateReadings(series: ReadingSeries): Reading[] {
     const daysAgo = readingIndex * intervalDays;
     const minutes = Math.floor(getRandomNumber() * 50);
     const morning = set(subDays(now, daysAgo), { hours: 7, minutes, seconds: 0, milliseconds: 0 });
-    const takenDate = morning > now ? now : morning;
-    const takenAt = takenDate.toISOString();
+    const { takenAt, utcOffsetMinutes } = createReadingTime(morning > now ? now : morning);
     readings.push({
       id: `${trackerId}-${readingIndex}`,
       trackerId,
       valueBase: Number((getTrendValue(daysAgo) + noise).toFixed(decimalCount)),
       takenAt,
-      // Subtracting from 0 avoids the -0 that negating gives in UTC.
-      utcOffsetMinutes: 0 - takenDate.getTimezoneOffset(),
+      utcOffsetMinutes,
       note: notes[readingIndex % notes.length] ?? '',
       createdAt: takenAt,
       updatedAt: takenAt,

@@ -4,8 +4,9 @@ import { createStorageEntries } from '@/persistence/storage-entries';
 
 import { createDemoState } from '../../dev/demo-data/create-demo-state';
 import { captureState } from '../support/capture-state';
-import { getCard, openCardMenu, tapButton } from '../support/dashboard';
+import { getCard, openCardMenu } from '../support/dashboard';
 import { openApp } from '../support/open-app';
+import { tapButton, tapControl } from '../support/tap-control';
 
 test('fresh install', async ({ page }) => {
   await openApp(page);
@@ -15,7 +16,7 @@ test('fresh install', async ({ page }) => {
   await tapButton(page, 'Choose units');
   await captureState(page, 'card-editor-units');
   await tapButton(page, 'Ingredient: None');
-  await page.getByRole('radio', { name: 'Plain flour' }).tap();
+  await tapControl(page, 'radio', 'Plain flour');
   await captureState(page, 'card-editor-ingredient');
   await tapButton(page, 'Choose size');
   for (const sizeName of ['Small', 'Wide', 'Large']) {
@@ -26,7 +27,7 @@ test('fresh install', async ({ page }) => {
 
   await getCard(page, 'Plain flour').waitFor();
   await tapButton(page, 'Add card');
-  await page.getByRole('radio', { name: 'Tracker' }).tap();
+  await tapControl(page, 'radio', 'Tracker');
   await captureState(page, 'card-editor-no-trackers');
   await tapButton(page, 'New tracker');
   await captureState(page, 'card-editor-new-tracker');
@@ -44,7 +45,7 @@ test('existing data', async ({ page }) => {
   await captureState(page, 'card-editor-edit');
   await tapButton(page, 'Close');
   await tapButton(page, 'Add card');
-  await page.getByRole('radio', { name: 'Tracker' }).tap();
+  await tapControl(page, 'radio', 'Tracker');
   await captureState(page, 'card-editor-trackers');
   await tapButton(page, /^My weight, /);
   await tapButton(page, 'Large');

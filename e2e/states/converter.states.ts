@@ -6,6 +6,7 @@ import { parseKeySequence } from '@testing/key-sequence';
 
 import { captureState } from '../support/capture-state';
 import { openApp } from '../support/open-app';
+import { tapButton, tapControl } from '../support/tap-control';
 
 async function openConverter(page, cardOverrides, query = '') {
   const storageEntries = createStorageEntries(
@@ -14,13 +15,9 @@ async function openConverter(page, cardOverrides, query = '') {
   await openApp(page, { route: `/converter/card-1${query}`, storageEntries });
 }
 
-async function pressButton(page, name) {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
 async function pressKeys(page, keySequence) {
   for (const { label } of parseKeySequence(keySequence)) {
-    await pressButton(page, label);
+    await tapButton(page, label);
   }
 }
 
@@ -29,7 +26,7 @@ test('compound fields', async ({ page }) => {
   await captureState(page, 'converter-compound-upper');
   await pressKeys(page, '5→11');
   await captureState(page, 'converter-compound-lower');
-  await pressButton(page, 'Copy centimetres');
+  await tapButton(page, 'Copy centimetres');
   await captureState(page, 'converter-copied');
 });
 
@@ -44,14 +41,14 @@ test('limits', async ({ page }) => {
 test('pickers and ingredients', async ({ page }) => {
   await openConverter(page, { value: 1, fromUnitId: 'us-cup', toUnitId: 'milliliter' });
   await captureState(page, 'converter-simple');
-  await pressButton(page, 'To unit: Millilitres');
+  await tapButton(page, 'To unit: Millilitres');
   await captureState(page, 'converter-unit-picker');
   await page.getByLabel('Search units').fill('furlong');
   await captureState(page, 'converter-no-match');
-  await page.getByRole('button', { name: 'Close' }).last().click();
-  await pressButton(page, 'Add ingredient');
+  await tapButton(page, 'Close');
+  await tapButton(page, 'Add ingredient');
   await captureState(page, 'converter-ingredient-picker');
-  await page.getByRole('radio', { name: 'Plain flour' }).click();
+  await tapControl(page, 'radio', 'Plain flour');
   await pressKeys(page, '1/');
   await captureState(page, 'converter-fraction-choices');
 });
@@ -63,7 +60,7 @@ test('fractional inches', async ({ page }) => {
     toUnitId: 'foot-fractional-inch',
   });
   await captureState(page, 'converter-fraction-result');
-  await page.getByRole('button', { name: /^about/ }).click();
+  await tapButton(page, /^about/);
   await captureState(page, 'converter-tape-measure');
 });
 
@@ -85,6 +82,6 @@ test('200% text', async ({ page }) => {
     '?fontScale=2',
   );
   await captureState(page, 'converter-large-text');
-  await pressButton(page, 'To unit: Kilograms');
+  await tapButton(page, 'To unit: Kilograms');
   await captureState(page, 'converter-large-text-picker');
 });

@@ -6,6 +6,7 @@ import { buildReading, buildState, buildTracker } from '@testing/builders';
 import { generateReadings } from '../../dev/demo-data/generate-readings';
 import { captureState } from '../support/capture-state';
 import { openApp } from '../support/open-app';
+import { tapButton, tapControl } from '../support/tap-control';
 
 const WEIGHT_ROUTE = '/csv-import?trackerId=tracker-1';
 const STORAGE_ENTRIES = createStorageEntries(
@@ -34,13 +35,9 @@ function createHistoryCsv() {
   return [header, ...rows, '2026-01-05 07:00,80,,After a run', '2031-01-01,77,,'].join('\n');
 }
 
-async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name }).last().click();
-}
-
 async function openFileChooser(page: Page) {
   const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, /^Choose (another )?file/);
+  await tapButton(page, /^Choose (another )?file/);
   return fileChooser;
 }
 
@@ -55,11 +52,11 @@ test('CSV import with no tracker', async ({ page }) => {
   await captureState(page, 'csv-import-start');
   await pickFile(page, createHistoryCsv());
   await captureState(page, 'csv-import-no-tracker');
-  await pressButton(page, 'Set up a tracker');
+  await tapButton(page, 'Set up a tracker');
   await captureState(page, 'csv-import-new-tracker');
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Weight, New tracker');
-  await pressButton(page, /^Import/);
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Weight, New tracker');
+  await tapButton(page, /^Import/);
   await page.getByRole('button', { name: 'Add reading' }).last().waitFor();
   await captureState(page, 'csv-import-done');
 });
@@ -72,7 +69,7 @@ test('CSV import preview', async ({ page }) => {
   await captureState(page, 'csv-import-preview');
   await page.getByText('Not measured').scrollIntoViewIfNeeded();
   await captureState(page, 'csv-import-skipped-rows');
-  await pressButton(page, /^Value/);
+  await tapButton(page, /^Value/);
   await captureState(page, 'csv-import-column-picker');
 });
 
@@ -80,18 +77,18 @@ test('CSV import questions', async ({ page }) => {
   await openApp(page, { route: '/csv-import', storageEntries: STORAGE_ENTRIES });
   await pickFile(page, ACTIVITIES_CSV, 'Activities.csv');
   await captureState(page, 'csv-import-question-tracker');
-  await pressButton(page, /^Weight/);
+  await tapButton(page, /^Weight/);
   await captureState(page, 'csv-import-question-column');
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Distance, New tracker');
-  await page.getByRole('checkbox', { name: /^Running/ }).click();
-  await page.getByRole('checkbox', { name: /^Treadmill/ }).click();
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Distance, New tracker');
+  await tapControl(page, 'checkbox', /^Running/);
+  await tapControl(page, 'checkbox', /^Treadmill/);
   await captureState(page, 'csv-import-question-rows');
-  await pressButton(page, 'Continue');
+  await tapButton(page, 'Continue');
   await captureState(page, 'csv-import-question-date');
-  await pressButton(page, /Day first/);
+  await tapButton(page, /Day first/);
   await captureState(page, 'csv-import-question-unit');
-  await pressButton(page, /^Kilometres/);
+  await tapButton(page, /^Kilometres/);
   await page.getByText('Columns').waitFor();
   await captureState(page, 'csv-import-preview-answers');
 });
@@ -116,7 +113,7 @@ test('CSV import errors', async ({ page }) => {
   const buffer = Buffer.from('Date,Weight (g)\n2026-03-14,"3,450"');
   await fileChooser.setFiles({ name: 'baby.csv', mimeType: 'text/csv', buffer });
   await captureState(page, 'csv-import-question-number');
-  await pressButton(page, /^Thousands/);
+  await tapButton(page, /^Thousands/);
   await captureState(page, 'csv-import-preview-one-reading');
 });
 
@@ -125,7 +122,7 @@ test('CSV import at 200% text', async ({ page }) => {
   await captureState(page, 'csv-import-start-large-text');
   await pickFile(page, createHistoryCsv().replace('Weight (kg)', 'Weight'));
   await captureState(page, 'csv-import-question-large-text');
-  await pressButton(page, /^Kilograms/);
+  await tapButton(page, /^Kilograms/);
   await page.getByText('Columns').waitFor();
   await captureState(page, 'csv-import-preview-large-text');
   await page.getByText('Date not recognised').scrollIntoViewIfNeeded();

@@ -6,8 +6,8 @@ import { buildNumberedDashboards } from '@testing/dashboard-builders';
 
 import { createDemoState } from '../../dev/demo-data/create-demo-state';
 import { captureState } from '../support/capture-state';
-import { tapButton } from '../support/dashboard';
 import { openApp } from '../support/open-app';
+import { tapButton } from '../support/tap-control';
 import { startTouch } from '../support/touch';
 
 test('switcher', async ({ page }) => {
@@ -18,9 +18,9 @@ test('switcher', async ({ page }) => {
   await tapButton(page, 'Edit');
   await captureState(page, 'dashboards-editing');
   const touch = await startTouch(page.getByTestId('drag-handle-trip'), 300);
-  await touch.moveBy({ deltaY: -100 });
+  await touch.moveTouch({ deltaY: -100 });
   await captureState(page, 'dashboards-mid-drag');
-  await touch.release();
+  await touch.endTouch();
   await tapButton(page, 'Edit Cooking');
   await captureState(page, 'dashboards-rename');
 });

@@ -14,8 +14,9 @@ import { buildNumberedCards } from '@testing/dashboard-builders';
 
 import { createDemoState } from '../../dev/demo-data/create-demo-state';
 import { captureState } from '../support/capture-state';
-import { getCard, openCardMenu, tapButton } from '../support/dashboard';
+import { getCard, openCardMenu } from '../support/dashboard';
 import { openApp } from '../support/open-app';
+import { tapButton } from '../support/tap-control';
 import { startTouch } from '../support/touch';
 
 const DEMO_ENTRIES = createStorageEntries(createDemoState('2027-01-09T09:41:00Z'));
@@ -38,9 +39,9 @@ test('arranging cards', async ({ page }) => {
   await tapButton(page, 'Edit');
   await captureState(page, 'dashboard-reorder-mode');
   const touch = await startTouch(getCard(page, 'Volume'), 600);
-  await touch.moveBy({ deltaX: -130, deltaY: 50 });
+  await touch.moveTouch({ deltaX: -130, deltaY: 50 });
   await captureState(page, 'dashboard-mid-drag');
-  await touch.release();
+  await touch.endTouch();
   await tapButton(page, 'Done');
 
   await openCardMenu(page, 'Oven');

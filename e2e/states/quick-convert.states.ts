@@ -2,6 +2,7 @@ import { test } from '@playwright/test';
 
 import { captureState } from '../support/capture-state';
 import { openApp } from '../support/open-app';
+import { tapButton } from '../support/tap-control';
 
 const QUERIES_BY_STATE = {
   'one-match': `5'11" in cm`,
@@ -29,7 +30,7 @@ test('quick convert', async ({ page }) => {
   }
 
   await field.fill('2/3 cup sugar');
-  await page.getByRole('button', { name: 'Add card', exact: true }).last().click();
+  await tapButton(page, 'Add card');
   await captureState(page, 'quick-convert-card-added');
 });
 

@@ -7,6 +7,7 @@ import {
   RUN_TIME_TRACKER,
   WEIGHT_READINGS,
 } from '../support/open-tracker';
+import { tapButton } from '../support/tap-control';
 
 const ROUTE = '/reading-editor?trackerId=tracker-1';
 const FULL_NOTE = 'Weighed after a long weekend away, on the hotel’s scales, in socks. '
@@ -16,9 +17,9 @@ const FULL_NOTE = 'Weighed after a long weekend away, on the hotel’s scales, i
 test('new reading', async ({ page }) => {
   await openTracker(page, { route: ROUTE, readings: WEIGHT_READINGS.slice(-5, -1) });
   await captureState(page, 'reading-new');
-  await page.getByRole('button', { name: /^Date:/ }).click();
+  await tapButton(page, /^Date:/);
   await captureState(page, 'reading-date-picker');
-  await page.getByRole('button', { name: /^Time:/ }).click();
+  await tapButton(page, /^Time:/);
   const hourWheel = page.getByRole('group', { name: 'Hour' });
   await hourWheel.getByRole('button', { name: '11' }).click();
   await captureState(page, 'reading-future-date');
@@ -33,7 +34,7 @@ test('edit in stones', async ({ page }) => {
     route: `${ROUTE}&readingId=weight-1`,
     tracker: { displayUnitId: 'stone-pound' },
   });
-  await page.getByRole('button', { name: 'Pounds field' }).click();
+  await tapButton(page, 'Pounds field');
   await captureState(page, 'reading-edit-compound');
 });
 
@@ -44,6 +45,6 @@ test('run time', async ({ page }) => {
 
 test('first reading at large text', async ({ page }) => {
   await openTracker(page, { route: `${ROUTE}&fontScale=2`, readings: [] });
-  await page.getByRole('button', { name: 'Save' }).click();
+  await tapButton(page, 'Save');
   await captureState(page, 'reading-missing-value-large-text');
 });

@@ -5,6 +5,7 @@ import { createStorageEntries } from '@/persistence/storage-entries';
 import { createDemoState } from '../../dev/demo-data/create-demo-state';
 import { captureState } from '../support/capture-state';
 import { openApp } from '../support/open-app';
+import { tapButton, tapControl } from '../support/tap-control';
 
 const DEMO_ENTRIES = createStorageEntries(createDemoState('2027-01-09T09:41:00Z'));
 
@@ -12,7 +13,7 @@ test('one damaged tracker', async ({ page }) => {
   const storageEntries = { ...DEMO_ENTRIES, 'tracker:waist': '{"schemaVer' };
   await openApp(page, { route: '/settings', storageEntries });
   await captureState(page, 'recovery-damaged');
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await tapButton(page, 'Continue');
   await page.getByText('About and privacy').scrollIntoViewIfNeeded();
   await captureState(page, 'recovery-archive');
 });
@@ -35,18 +36,18 @@ test('rendering error', async ({ page }) => {
     Number.prototype.toExponential = () => { throw new Error('Injected rendering error'); };
     undefined;
   `);
-  await page.getByRole('radio', { name: '2 decimal places' }).click();
+  await tapControl(page, 'radio', '2 decimal places');
   await captureState(page, 'recovery-rendering-error');
 });
 
 test('failed save', async ({ page }) => {
   await openApp(page, { route: '/settings?storageFull', storageEntries: DEMO_ENTRIES });
-  await page.getByRole('switch', { name: 'Haptics' }).click();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await tapControl(page, 'switch', 'Haptics');
+  await tapButton(page, 'Back');
   await captureState(page, 'save-failed');
-  await page.getByRole('button', { name: /^Oven/ }).click();
+  await tapButton(page, /^Oven/);
   await captureState(page, 'save-failed-converter');
-  await page.getByRole('button', { name: 'Close' }).click();
+  await tapButton(page, 'Close');
   await page
     .getByRole('button', { name: /^Add reading/ })
     .first()

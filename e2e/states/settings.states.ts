@@ -7,17 +7,14 @@ import { buildConverterCard, buildDashboard, buildState, buildTracker } from '@t
 import { createDemoState } from '../../dev/demo-data/create-demo-state';
 import { captureState } from '../support/capture-state';
 import { openApp } from '../support/open-app';
+import { tapButton, tapControl } from '../support/tap-control';
 
 const DEMO_STATE = createDemoState('2027-01-09T09:41:00Z');
 const BACKUP_TEXT = createBackupFile(DEMO_STATE, new Date('2027-01-09T08:15:00Z')).text;
 
-async function pressButton(page: Page, name: string) {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
 async function chooseFile(page: Page, content: string | Buffer) {
   const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: /^Choose/ }).click();
+  await tapButton(page, /^Choose/);
   await (
     await fileChooser
   ).setFiles({
@@ -32,33 +29,33 @@ test('settings, trackers and about', async ({ page }) => {
   const state = { ...DEMO_STATE, trackers: [...DEMO_STATE.trackers, tracker] };
   await openApp(page, { route: '/settings', storageEntries: createStorageEntries(state) });
   await captureState(page, 'settings');
-  await page.getByRole('radio', { name: '2 decimal places' }).click();
-  await page.getByRole('switch', { name: 'Haptics' }).click();
+  await tapControl(page, 'radio', '2 decimal places');
+  await tapControl(page, 'switch', 'Haptics');
   await captureState(page, 'settings-changed');
 
-  await pressButton(page, 'All trackers');
+  await tapButton(page, 'All trackers');
   await captureState(page, 'settings-trackers');
-  await pressButton(page, 'Edit');
+  await tapButton(page, 'Edit');
   await captureState(page, 'settings-trackers-edit');
-  await pressButton(page, 'Back');
+  await tapButton(page, 'Back');
 
-  await pressButton(page, 'About and privacy');
+  await tapButton(page, 'About and privacy');
   await captureState(page, 'settings-about');
   await page.getByText('exact legal definitions').scrollIntoViewIfNeeded();
   await captureState(page, 'settings-privacy');
-  await pressButton(page, 'Back');
+  await tapButton(page, 'Back');
 
-  await pressButton(page, 'Export a backup');
+  await tapButton(page, 'Export a backup');
   await captureState(page, 'settings-exported');
 });
 
 test('no trackers, and restoring a fresh install', async ({ page }) => {
   await openApp(page, { route: '/settings' });
-  await pressButton(page, 'All trackers');
+  await tapButton(page, 'All trackers');
   await captureState(page, 'settings-trackers-empty');
-  await pressButton(page, 'Back');
+  await tapButton(page, 'Back');
 
-  await pressButton(page, 'Import a backup');
+  await tapButton(page, 'Import a backup');
   await captureState(page, 'backup-import');
   await chooseFile(page, BACKUP_TEXT);
   await captureState(page, 'backup-restore');
@@ -67,10 +64,10 @@ test('no trackers, and restoring a fresh install', async ({ page }) => {
 test('adding a backup', async ({ page }) => {
   const storageEntries = createStorageEntries(buildState({ cards: [buildConverterCard()] }));
   await openApp(page, { route: '/settings', storageEntries });
-  await pressButton(page, 'Import a backup');
+  await tapButton(page, 'Import a backup');
   await chooseFile(page, BACKUP_TEXT);
   await captureState(page, 'backup-preview');
-  await pressButton(page, 'Add to this phone');
+  await tapButton(page, 'Add to this phone');
   await page.getByText('About and privacy').scrollIntoViewIfNeeded();
   await captureState(page, 'backup-imported');
 
@@ -102,7 +99,7 @@ test('settings at 200% text', async ({ page }) => {
   const storageEntries = createStorageEntries(buildState({ trackers: [buildTracker()] }));
   await openApp(page, { route: '/settings?fontScale=2', storageEntries });
   await captureState(page, 'settings-large-text');
-  await pressButton(page, 'Import a backup');
+  await tapButton(page, 'Import a backup');
   await chooseFile(page, BACKUP_TEXT);
   await page.getByText('Readings', { exact: true }).scrollIntoViewIfNeeded();
   await captureState(page, 'backup-large-text');

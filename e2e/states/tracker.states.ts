@@ -7,6 +7,7 @@ import {
   RUN_TIME_TRACKER,
   WEIGHT_READINGS,
 } from '../support/open-tracker';
+import { tapButton, tapControl } from '../support/tap-control';
 import { dragByTouch } from '../support/touch';
 
 async function scrollToText(page: Page, text: string): Promise<void> {
@@ -25,19 +26,19 @@ test('five years', async ({ page }) => {
     deltaX: -30,
   });
   await captureState(page, 'tracker-point-selected');
-  await page.getByRole('radio', { name: 'All time' }).click();
+  await tapControl(page, 'radio', 'All time');
   await captureState(page, 'tracker-five-years');
-  await page.getByRole('radio', { name: '1 year' }).click();
-  await page.getByRole('button', { name: 'Earlier period' }).click();
+  await tapControl(page, 'radio', '1 year');
+  await tapButton(page, 'Earlier period');
   await captureState(page, 'tracker-earlier-year');
   await scrollToText(page, 'Lowest');
   await captureState(page, 'tracker-goal-and-list');
-  await page.getByRole('button', { name: 'Tracker menu' }).click();
+  await tapButton(page, 'Tracker menu');
   await captureState(page, 'tracker-menu');
-  await page.getByRole('button', { name: 'Edit tracker' }).click();
+  await tapButton(page, 'Edit tracker');
   await captureState(page, 'tracker-editor');
-  await page.getByRole('button', { name: 'Close' }).click();
-  await page.getByRole('button', { name: /^Goal:/ }).click();
+  await tapButton(page, 'Close');
+  await tapButton(page, /^Goal:/);
   await captureState(page, 'tracker-goal-editor');
 });
 
@@ -46,13 +47,13 @@ test('stones without the trend', async ({ page }) => {
     tracker: { displayUnitId: 'stone-pound', isTrendEnabled: false, goalValueBase: 69.85322498 },
   });
   await captureState(page, 'tracker-stones');
-  await page.getByRole('button', { name: /^Display unit/ }).click();
+  await tapButton(page, /^Display unit/);
   await captureState(page, 'tracker-unit-picker');
 });
 
 test('run times', async ({ page }) => {
   await openTracker(page, { tracker: RUN_TIME_TRACKER, readings: RUN_TIME_READINGS });
-  await page.getByRole('radio', { name: '3 months' }).click();
+  await tapControl(page, 'radio', '3 months');
   await captureState(page, 'tracker-run-time');
 });
 
@@ -91,9 +92,9 @@ test('large text', async ({ page }) => {
 test('category of a custom tracker', async ({ page }) => {
   await openTracker(page, { route: '/', readings: [] });
   await page.getByRole('button', { name: 'Add card' }).first().click();
-  await page.getByRole('radio', { name: 'Tracker', exact: true }).click();
-  await page.getByRole('button', { name: 'New tracker' }).click();
-  await page.getByRole('button', { name: 'Custom' }).click();
-  await page.getByRole('button', { name: /^Category/ }).click();
+  await tapControl(page, 'radio', 'Tracker');
+  await tapButton(page, 'New tracker');
+  await tapButton(page, 'Custom');
+  await tapButton(page, /^Category/);
   await captureState(page, 'tracker-category-picker');
 });

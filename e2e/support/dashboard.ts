@@ -6,12 +6,8 @@ export function getCard(page: Page, title: string): Locator {
   return page.getByTestId('dashboard-card').filter({ has: page.getByLabel(`${title}:`) });
 }
 
-export async function tapButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).last().tap();
-}
-
 export async function openCardMenu(page: Page, title: string): Promise<void> {
   const touch = await startTouch(getCard(page, title));
   await page.getByRole('button', { name: 'Duplicate' }).waitFor();
-  await touch.release();
+  await touch.endTouch();
 }

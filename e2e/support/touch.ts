@@ -3,12 +3,11 @@ import type { Locator } from '@playwright/test';
 type Offset = { deltaX?: number; deltaY?: number };
 
 type Touch = {
-  moveBy: (offset: Offset) => Promise<void>;
-  release: () => Promise<void>;
+  moveTouch: (offset: Offset) => Promise<void>;
+  endTouch: () => Promise<void>;
 };
 
 const MOVE_STEP_COUNT = 20;
-const LONG_PRESS_DURATION_MS = 800;
 /** A touch that rests this long before its release has no velocity. */
 const REST_DURATION_MS = 200;
 
@@ -27,14 +26,14 @@ export async function startTouch(target: Locator, holdDurationMs = 0): Promise<T
   await page.waitForTimeout(holdDurationMs);
 
   return {
-    moveBy: async ({ deltaX = 0, deltaY = 0 }) => {
+    moveTouch: async ({ deltaX = 0, deltaY = 0 }) => {
       for (let stepIndex = 0; stepIndex < MOVE_STEP_COUNT; stepIndex += 1) {
         point.x += deltaX / MOVE_STEP_COUNT;
         point.y += deltaY / MOVE_STEP_COUNT;
         await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
       }
     },
-    release: async () => {
+    endTouch: async () => {
       await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     },
   };
@@ -45,12 +44,7 @@ export async function dragByTouch(
   { holdDurationMs, ...offset }: Offset & { holdDurationMs?: number },
 ): Promise<void> {
   const touch = await startTouch(target, holdDurationMs);
-  await touch.moveBy(offset);
+  await touch.moveTouch(offset);
   await target.page().waitForTimeout(REST_DURATION_MS);
-  await touch.release();
-}
-
-export async function longPressByTouch(target: Locator): Promise<void> {
-  const touch = await startTouch(target, LONG_PRESS_DURATION_MS);
-  await touch.release();
+  await touch.endTouch();
 }

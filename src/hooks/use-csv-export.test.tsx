@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildReading, buildState, buildTracker } from '@testing/builders';
-import { pressControl } from '@testing/csv-import-screen';
 import { describeOnPlatform } from '@testing/describe-on-platform';
+import { pressButton } from '@testing/press-control';
 import { renderAppWithState } from '@testing/stored-state';
 
 async function openTrackerMenu() {
@@ -11,7 +11,7 @@ async function openTrackerMenu() {
     initialUrl: '/tracker/tracker-1',
     now: '2027-01-09T09:41:00Z',
   });
-  await pressControl('Tracker menu');
+  await pressButton('Tracker menu');
   return services;
 }
 
@@ -19,7 +19,7 @@ test('says when the file could not be exported', async () => {
   const { files } = await openTrackerMenu();
   files.shareFile.mockRejectedValueOnce(new Error('No space left on device'));
 
-  await pressControl('Export CSV');
+  await pressButton('Export CSV');
 
   expect(await screen.findByText('Couldn’t export the file. Try again.')).toBeOnTheScreen();
 });
@@ -28,7 +28,7 @@ describeOnPlatform('android', () => {
   test('saves the file to a directory', async () => {
     const { files } = await openTrackerMenu();
 
-    await pressControl('Save CSV to a folder');
+    await pressButton('Save CSV to a folder');
 
     expect(files.savedFiles).toMatchObject([{ name: 'Weight-2027-01-09.csv' }]);
   });

@@ -1,15 +1,17 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
 
-import { getCardLabels, pressButton } from '@testing/dashboard-screen';
+import { getCardLabels } from '@testing/dashboard-screen';
 import { renderApp } from '@testing/render-app';
+
+import { pressButton, pressControl } from '../press-control';
 
 async function createCookingDashboard() {
   await renderApp();
   await pressButton('My dashboard, switch dashboard');
   await pressButton('New dashboard');
   await userEvent.paste(screen.getByLabelText('Name'), 'Cooking');
-  await userEvent.press(screen.getByRole('radio', { name: 'Cooking pot' }));
+  await pressControl('radio', 'Cooking pot');
   await pressButton('Kitchen');
   await pressButton('Create dashboard');
 }

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@testing/dashboard-screen';
 import { renderApp } from '@testing/render-app';
+
+import { pressButton } from '../press-control';
 
 describe('acceptance check 1: fresh install', () => {
   test('opens on an empty dashboard named "My dashboard"', async () => {

@@ -2,20 +2,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { TICK_SPACING } from '@/components/ruler/ruler-metrics';
-import {
-  chooseCardMenuItem,
-  chooseOption,
-  dropCard,
-  getCard,
-  getCardLabels,
-  pressButton,
-} from '@testing/dashboard-screen';
+import { chooseCardMenuItem, dropCard, getCard, getCardLabels } from '@testing/dashboard-screen';
 import { dragPanGesture } from '@testing/gestures';
 import { takeNetworkCalls } from '@testing/network-guard';
 import { pickDateTime } from '@testing/pick-date-time';
 import { pressKeys } from '@testing/press-keys';
 import { renderApp, restartApp } from '@testing/render-app';
 import { readStoredState } from '@testing/stored-state';
+
+import { pressButton, pressControl } from '../press-control';
 
 async function pressButtons(...names: (string | RegExp)[]) {
   for (const name of names) {
@@ -48,7 +43,7 @@ describe('acceptance check 12: offline', () => {
     fireEvent.press(getCard('Length'));
     pressKeys('5→11');
     await pressButton(/^To unit/);
-    await chooseOption('Metres');
+    await pressControl('radio', 'Metres');
     await pressButton('Close');
     await restartApp(services);
 
@@ -76,7 +71,7 @@ describe('acceptance check 12: offline', () => {
 
     await addReading('12→10', new Date(2027, 0, 1));
     await pressButton(/^Display unit/);
-    await chooseOption('Kilograms');
+    await pressControl('radio', 'Kilograms');
     await addReading('80', new Date(2027, 0, 4));
     await addReading('79', new Date(2027, 0, 8));
     fireEvent.press(screen.getByRole('switch', { name: 'Projection' }));

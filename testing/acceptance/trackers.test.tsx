@@ -2,24 +2,19 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildDashboard, buildState, buildTracker, buildTrackerCard } from '../builders';
 import { pickDateTime } from '../pick-date-time';
+import { pressButton, pressControl } from '../press-control';
 import { pressKeys } from '../press-keys';
 import { readStoredState, renderAppWithState } from '../stored-state';
 import { buildReadings, NOW } from '../tracker-fixtures';
-import {
-  findChartNodes,
-  getChart,
-  pressControl,
-  readStoredReadings,
-  renderTracker,
-} from '../tracker-screen';
+import { findChartNodes, getChart, readStoredReadings, renderTracker } from '../tracker-screen';
 
 describe('acceptance check 8: add reading', () => {
   beforeEach(async () => {
     await renderTracker();
-    await pressControl('button', 'Add reading');
+    await pressButton('Add reading');
     pressKeys('80');
     fireEvent.changeText(screen.getByLabelText('Note'), 'morning');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
   });
 
   test('the list shows the reading', () => {
@@ -38,7 +33,7 @@ describe('acceptance check 9: display unit', () => {
   const readings = buildReadings({ '2027-01-08': 80, '2027-01-09': 79 });
 
   async function selectDisplayUnit(unitName) {
-    await pressControl('button', /^Display unit/);
+    await pressButton(/^Display unit/);
     await pressControl('radio', unitName);
   }
 
@@ -75,11 +70,11 @@ describe('acceptance check 10: projection blocked', () => {
 
   test('after a third reading 7 days on, 1M draws a dashed line with the disclaimer', async () => {
     await renderTracker({ readings, tracker: { projectionHorizon: '2w' } });
-    await pressControl('button', 'Add reading');
+    await pressButton('Add reading');
     pressKeys('80');
-    await pressControl('button', 'Date: Today');
+    await pressButton('Date: Today');
     await pickDateTime(new Date(2027, 0, 8));
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     await pressControl('switch', 'Projection');
     await pressControl('radio', '1 month ahead');
@@ -105,9 +100,9 @@ describe('acceptance check 11: delete tracker', () => {
       readings: buildReadings({ '2027-01-08': 80, '2027-01-09': 79 }),
     });
     const services = await renderAppWithState(state, { now: NOW });
-    await pressControl('button', /^Weight: 79 kilograms/);
-    await pressControl('button', 'Tracker menu');
-    await pressControl('button', 'Delete tracker');
+    await pressButton(/^Weight: 79 kilograms/);
+    await pressButton('Tracker menu');
+    await pressButton('Delete tracker');
     return services;
   }
 

@@ -2,9 +2,9 @@ import * as SplashScreen from 'expo-splash-screen';
 
 import { changeAppState } from '@testing/app-state';
 import { buildConverterCard, buildState } from '@testing/builders';
-import { pressButton } from '@testing/dashboard-screen';
 import { createFakeServices } from '@testing/fake-services';
 import { createFakeStorage } from '@testing/fakes/fake-storage';
+import { pressButton } from '@testing/press-control';
 import { pressKeys } from '@testing/press-keys';
 import { renderApp } from '@testing/render-app';
 import { readStoredState, renderAppWithState } from '@testing/stored-state';

@@ -1,14 +1,15 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { advanceTime } from '@testing/advance-time';
 import { changeAppState } from '@testing/app-state';
 import { buildState } from '@testing/builders';
+import { pressButton, pressControl } from '@testing/press-control';
 import { readStoredState, renderAppWithState } from '@testing/stored-state';
 
 async function failSave() {
   const services = await renderAppWithState(buildState(), { initialUrl: '/settings' });
   services.storage.writeError = new Error('database or disk is full');
-  await userEvent.press(screen.getByRole('radio', { name: 'Dark' }));
+  await pressControl('radio', 'Dark');
   return services;
 }
 
@@ -25,13 +26,13 @@ test('shows after a failed save', async () => {
 test('shows inside a modal', async () => {
   await failSave();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Import a backup' }));
+  await pressButton('Import a backup');
 
   expect(queryBanner()).toBeVisible();
 });
 
 test.each([
-  ['pressing Retry', () => userEvent.press(screen.getByRole('button', { name: 'Retry' }))],
+  ['pressing Retry', () => pressButton('Retry')],
   ['returning to the app', () => changeAppState('active')],
   ['waiting', () => advanceTime(5000)],
 ])('goes away once %s has saved the change', async (_, retrySave) => {

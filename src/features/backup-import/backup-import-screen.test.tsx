@@ -1,9 +1,8 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createBackupFile } from '@/persistence/create-backup-file';
-import { advanceTime } from '@testing/advance-time';
 import { buildDashboard, buildReading, buildState, buildTracker } from '@testing/builders';
-import { pressButton } from '@testing/dashboard-screen';
+import { doublePressButton, pressButton, pressControl } from '@testing/press-control';
 import { readStoredState, renderAppWithState } from '@testing/stored-state';
 
 const STATE = buildState({ trackers: [buildTracker()], readings: [buildReading()] });
@@ -103,9 +102,7 @@ test.each(['Undo', 'Undo import'])('"%s" brings back replaced data', async (butt
 
 test('can undo an import that was tapped twice', async () => {
   const services = await openFile();
-  fireEvent.press(screen.getByRole('button', { name: 'Add to this phone' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Add to this phone' }));
-  await advanceTime(0);
+  await doublePressButton('Add to this phone');
 
   await pressButton('Undo import');
 
@@ -116,7 +113,7 @@ test('offers no undo after the next change', async () => {
   await openFile();
   await pressButton('Add to this phone');
 
-  await userEvent.press(screen.getByRole('switch', { name: 'Haptics' }));
+  await pressControl('switch', 'Haptics');
 
   expect(screen.queryByRole('button', { name: 'Undo import' })).toBeNull();
 });

@@ -1,12 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildConverterCard, buildState } from '@testing/builders';
-import {
-  chooseCardMenuItem,
-  chooseOption,
-  getCardLabels,
-  pressButton,
-} from '@testing/dashboard-screen';
+import { chooseCardMenuItem, getCardLabels } from '@testing/dashboard-screen';
+import { pressButton, pressControl } from '@testing/press-control';
 import { renderAppWithState } from '@testing/stored-state';
 
 async function renderEditCard() {
@@ -28,7 +24,7 @@ test('saves a new target unit', async () => {
   await renderEditCard();
 
   await pressButton('To unit: Pounds');
-  await chooseOption('Grams');
+  await pressControl('radio', 'Grams');
   await pressButton('Save');
 
   expect(getCardLabels()).toEqual(['Weight: 20 kilograms is 20,000 grams']);

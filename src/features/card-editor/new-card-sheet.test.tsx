@@ -2,13 +2,8 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildReading, buildState, buildTracker } from '@testing/builders';
 import { buildNumberedCards, buildNumberedTrackers } from '@testing/dashboard-builders';
-import {
-  chooseOption,
-  doublePressButton,
-  getCardLabels,
-  getCardTitles,
-  pressButton,
-} from '@testing/dashboard-screen';
+import { getCardLabels, getCardTitles } from '@testing/dashboard-screen';
+import { doublePressButton, pressButton, pressControl } from '@testing/press-control';
 import { readStoredState, renderAppWithState } from '@testing/stored-state';
 
 function renderNewCard(state = buildState()) {
@@ -31,7 +26,7 @@ describe('a converter card', () => {
     const services = await renderNewCard(buildState({ cards: buildNumberedCards(['small']) }));
     await pressButton('Choose units');
     await pressButton('To unit: Centimetres');
-    await chooseOption('Metres');
+    await pressControl('radio', 'Metres');
     await pressButton('Choose size');
     await pressButton('Large');
 
@@ -51,7 +46,7 @@ describe('a converter card', () => {
     await pressButton('Choose units');
 
     await pressButton('Ingredient: None');
-    await chooseOption('Plain flour');
+    await pressControl('radio', 'Plain flour');
     await pressButton('Choose size');
     await pressButton('Add card');
 
@@ -93,7 +88,7 @@ describe('a tracker card', () => {
     const services = await renderNewCard(
       buildState({ trackers: [buildTracker()], readings: [buildReading()] }),
     );
-    await chooseOption('Tracker');
+    await pressControl('radio', 'Tracker');
 
     await pressButton('Weight, 80 kilograms, 1 reading');
     await pressButton('Add card');
@@ -106,7 +101,7 @@ describe('a tracker card', () => {
 
   test('can create its tracker', async () => {
     await renderNewCard();
-    await chooseOption('Tracker');
+    await pressControl('radio', 'Tracker');
 
     await pressButton('New tracker');
     await pressButton('Waist');
@@ -118,7 +113,7 @@ describe('a tracker card', () => {
 
   test('creates no tracker when the sheet closes before the last step', async () => {
     const services = await renderNewCard();
-    await chooseOption('Tracker');
+    await pressControl('radio', 'Tracker');
     await pressButton('New tracker');
     await pressButton('Choose size');
 
@@ -129,7 +124,7 @@ describe('a tracker card', () => {
 
   test('needs a name for a custom tracker', async () => {
     await renderNewCard();
-    await chooseOption('Tracker');
+    await pressControl('radio', 'Tracker');
     await pressButton('New tracker');
     await pressButton('Custom');
 
@@ -141,7 +136,7 @@ describe('a tracker card', () => {
   test('shows the limit instead of New tracker at 100 trackers', async () => {
     await renderNewCard(buildState({ trackers: buildNumberedTrackers(100) }));
 
-    await chooseOption('Tracker');
+    await pressControl('radio', 'Tracker');
 
     expect(screen.getByText(/You can have up to 100 trackers/)).toBeOnTheScreen();
     expect(screen.queryByText('New tracker')).toBeNull();

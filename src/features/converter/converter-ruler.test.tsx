@@ -1,8 +1,9 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { advanceTime } from '@testing/advance-time';
 import { buildConverterCard, buildState } from '@testing/builders';
 import { dragRuler, renderConverter } from '@testing/converter-actions';
+import { performAccessibilityAction } from '@testing/press-control';
 import { pressKeys } from '@testing/press-keys';
 import { readStoredState, renderAppWithState } from '@testing/stored-state';
 
@@ -93,9 +94,7 @@ test('moves with no tick when haptics are off', async () => {
 test("moves one step on a screen reader's increment", async () => {
   await renderConverter({ value: 20 });
 
-  await fireEventAsync(screen.getByRole('adjustable'), 'accessibilityAction', {
-    nativeEvent: { actionName: 'increment' },
-  });
+  await performAccessibilityAction(screen.getByRole('adjustable'), 'increment');
 
   expect(getRulerValueText()).toBe('20.1 kilograms');
 });

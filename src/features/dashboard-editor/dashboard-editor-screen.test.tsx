@@ -2,7 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildState } from '@testing/builders';
 import { buildNumberedDashboards, buildNumberedTrackers } from '@testing/dashboard-builders';
-import { doublePressButton, pressButton } from '@testing/dashboard-screen';
+import { doublePressButton, pressButton } from '@testing/press-control';
 import { readStoredState, renderAppWithState } from '@testing/stored-state';
 
 function renderNewDashboard(state = buildState()) {

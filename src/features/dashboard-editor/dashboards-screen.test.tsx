@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildState } from '@testing/builders';
 import { buildNumberedCards, buildNumberedDashboards } from '@testing/dashboard-builders';
-import { performAccessibilityAction, pressButton } from '@testing/dashboard-screen';
+import { performAccessibilityAction, pressButton } from '@testing/press-control';
 import { restartApp } from '@testing/render-app';
 import { readStoredState, renderAppWithState } from '@testing/stored-state';
 

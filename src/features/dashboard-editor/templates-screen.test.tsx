@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildConverterCard, buildState } from '@testing/builders';
-import { doublePressButton, getCardTitles, pressButton } from '@testing/dashboard-screen';
+import { getCardTitles } from '@testing/dashboard-screen';
+import { doublePressButton, pressButton } from '@testing/press-control';
 import { renderApp } from '@testing/render-app';
 import { readStoredState, renderAppWithState } from '@testing/stored-state';
 

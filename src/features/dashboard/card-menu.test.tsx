@@ -2,13 +2,8 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildReading, buildState, buildTracker, buildTrackerCard } from '@testing/builders';
 import { buildNumberedCards } from '@testing/dashboard-builders';
-import {
-  chooseCardMenuItem,
-  doublePressButton,
-  getCard,
-  getCardTitles,
-  pressButton,
-} from '@testing/dashboard-screen';
+import { chooseCardMenuItem, getCard, getCardTitles } from '@testing/dashboard-screen';
+import { doublePressButton, pressButton } from '@testing/press-control';
 import { readStoredState, renderAppWithState } from '@testing/stored-state';
 
 const STATE = buildState({ cards: buildNumberedCards(['small', 'small', 'wide']) });

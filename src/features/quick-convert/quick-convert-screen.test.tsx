@@ -2,9 +2,10 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { advanceTime } from '@testing/advance-time';
-import { buildConverterCard, buildState } from '@testing/builders';
-import { doublePressButton, pressButton } from '@testing/dashboard-screen';
+import { buildState } from '@testing/builders';
+import { buildNumberedCards } from '@testing/dashboard-builders';
 import { createFakeLocale, createFakeServices } from '@testing/fake-services';
+import { doublePressButton, pressButton } from '@testing/press-control';
 import { restartApp } from '@testing/render-app';
 import { readStoredState, renderAppWithState } from '@testing/stored-state';
 
@@ -182,9 +183,7 @@ describe('a result', () => {
   });
 
   test('names the limit when the dashboard is full', async () => {
-    const cards = Array.from({ length: 40 }, (_, sortIndex) =>
-      buildConverterCard({ id: `card-${sortIndex}`, sortIndex }),
-    );
+    const cards = buildNumberedCards(Array(40).fill('small'));
     await openQuickConvert({ state: buildState({ cards }) });
     enterQuery('70 mph');
 

@@ -1,12 +1,12 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { advanceTime } from '@testing/advance-time';
 import { buildReading } from '@testing/builders';
 import { dragPanGesture } from '@testing/gestures';
 import { pickDateTime } from '@testing/pick-date-time';
+import { doublePressButton, pressButton } from '@testing/press-control';
 import { pressKeys } from '@testing/press-keys';
 import { buildTrackerInUnit } from '@testing/tracker-fixtures';
-import { pressControl, readStoredReadings, renderTracker } from '@testing/tracker-screen';
+import { readStoredReadings, renderTracker } from '@testing/tracker-screen';
 
 const NEW_READING_URL = '/reading-editor?trackerId=tracker-1';
 const READING = buildReading({ id: 'reading-1', takenAt: '2027-01-08T07:00:00Z', valueBase: 80 });
@@ -27,9 +27,9 @@ describe('a new reading', () => {
   test('is logged with "+", a nudge of the ruler and Save', async () => {
     await renderTracker({ initialUrl: '/', readings: [READING] });
 
-    await pressControl('button', 'Add reading to Weight');
+    await pressButton('Add reading to Weight');
     await dragPanGesture('Value ruler', { translationX: 36 });
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(
       screen.getByLabelText('Weight: 79.7 kilograms, today, down 0.3 kilograms'),
@@ -44,7 +44,7 @@ describe('a new reading', () => {
     const services = await renderNewReading({ tracker: buildTrackerInUnit(unitId) });
 
     pressKeys(keySequence);
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(await readStoredReadings(services)).toMatchObject([
       { valueBase: expect.closeTo(expectedValueBase, 9) },
@@ -58,7 +58,7 @@ describe('a new reading', () => {
     const services = await renderNewReading();
 
     pressKeys(keySequence);
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent(errorMessage);
     expect(await readStoredReadings(services)).toEqual([]);
@@ -68,9 +68,9 @@ describe('a new reading', () => {
     const services = await renderNewReading();
     pressKeys('80');
 
-    await pressControl('button', 'Time: 09:41');
+    await pressButton('Time: 09:41');
     await pickDateTime(new Date(2027, 0, 9, 9, 42));
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent('A reading can’t be in the future');
     expect(await readStoredReadings(services)).toEqual([]);
@@ -80,9 +80,9 @@ describe('a new reading', () => {
     const services = await renderNewReading();
     pressKeys('80');
 
-    await pressControl('button', 'Date: Today');
+    await pressButton('Date: Today');
     await pickDateTime(new Date(2026, 6, 1));
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(await readStoredReadings(services)).toMatchObject([
       { takenAt: '2026-07-01T08:41:00.000Z', utcOffsetMinutes: 60 },
@@ -92,11 +92,8 @@ describe('a new reading', () => {
   test('is saved once by a double tap', async () => {
     const services = await renderNewReading();
     pressKeys('80');
-    const saveButton = screen.getByLabelText('Save');
 
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
-    await advanceTime(0);
+    await doublePressButton('Save');
 
     expect(await readStoredReadings(services)).toHaveLength(1);
   });
@@ -106,7 +103,7 @@ describe('a new reading', () => {
     storage.writeError = new Error('database or disk is full');
     pressKeys('80');
 
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(screen.getByLabelText('Weight: 80 kilograms, today')).toBeOnTheScreen();
     expect(screen.queryByText('Reading saved')).toBeNull();
@@ -135,7 +132,7 @@ describe('a saved reading', () => {
     const services = await renderSavedReading({ displayUnitId: 'stone-pound' });
 
     fireEvent.changeText(screen.getByLabelText('Note'), 'after lunch');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(await readStoredReadings(services)).toEqual([
       { ...READING, note: 'after lunch', updatedAt: expect.stringContaining('2027-01-09T09:41') },
@@ -145,9 +142,9 @@ describe('a saved reading', () => {
   test('keeps its exact value when only the date changes', async () => {
     const services = await renderSavedReading({ displayUnitId: 'pound' });
 
-    await pressControl('button', 'Date: Yesterday');
+    await pressButton('Date: Yesterday');
     await pickDateTime(new Date(2027, 0, 2));
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(await readStoredReadings(services)).toMatchObject([
       { valueBase: 80, takenAt: '2027-01-02T07:00:00.000Z' },
@@ -158,7 +155,7 @@ describe('a saved reading', () => {
     const services = await renderSavedReading();
 
     pressKeys('79.5');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(await readStoredReadings(services)).toMatchObject([
       { id: 'reading-1', valueBase: 79.5 },
@@ -172,16 +169,16 @@ describe('a saved reading', () => {
     const services = await renderSavedReading();
     services.dialogs.isConfirmed = isConfirmed;
 
-    await pressControl('button', 'Delete reading');
+    await pressButton('Delete reading');
 
     expect(await readStoredReadings(services)).toHaveLength(expectedCount);
   });
 
   test('comes back unchanged with Undo', async () => {
     const services = await renderSavedReading();
-    await pressControl('button', 'Delete reading');
+    await pressButton('Delete reading');
 
-    await pressControl('button', 'Undo');
+    await pressButton('Undo');
 
     expect(await readStoredReadings(services)).toEqual([READING]);
   });
@@ -197,7 +194,7 @@ describe('closing', () => {
   test('asks nothing without edits', async () => {
     const { dialogs } = await renderSavedReading();
 
-    await pressControl('button', 'Close');
+    await pressButton('Close');
 
     expect(dialogs.requests).toEqual([]);
   });
@@ -210,7 +207,7 @@ describe('closing', () => {
     dialogs.isConfirmed = false;
     editField();
 
-    await pressControl('button', 'Close');
+    await pressButton('Close');
 
     expect(screen).toHavePathname('/reading-editor');
   });

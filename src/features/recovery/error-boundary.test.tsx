@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { parseBackup } from '@/persistence/parse-backup';
 import { buildReading, buildState, buildTracker } from '@testing/builders';
-import { pressButton } from '@testing/dashboard-screen';
 import { createFakeLocale, createFakeServices } from '@testing/fake-services';
+import { pressButton } from '@testing/press-control';
 import { renderAppWithState } from '@testing/stored-state';
 
 const STATE = buildState({ trackers: [buildTracker()], readings: [buildReading()] });

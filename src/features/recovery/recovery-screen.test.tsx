@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { createStorageEntries } from '@/persistence/storage-entries';
 import { buildReading, buildState, buildTracker } from '@testing/builders';
-import { pressButton } from '@testing/dashboard-screen';
 import { createFakeServices } from '@testing/fake-services';
 import { createFakeStorage } from '@testing/fakes/fake-storage';
+import { pressButton } from '@testing/press-control';
 import { renderApp, restartApp } from '@testing/render-app';
 import { readStoredState } from '@testing/stored-state';
 

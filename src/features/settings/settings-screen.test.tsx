@@ -1,9 +1,9 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { parseBackup } from '@/persistence/parse-backup';
-import { advanceTime } from '@testing/advance-time';
 import { buildReading, buildState, buildTracker } from '@testing/builders';
 import { describeOnPlatform } from '@testing/describe-on-platform';
+import { doublePressButton, pressButton, pressControl } from '@testing/press-control';
 import { restartApp } from '@testing/render-app';
 import { renderAppWithState } from '@testing/stored-state';
 
@@ -11,10 +11,6 @@ const STATE = buildState({ trackers: [buildTracker()], readings: [buildReading()
 
 function renderSettings() {
   return renderAppWithState(STATE, { initialUrl: '/settings', now: '2027-01-09T09:41:00Z' });
-}
-
-function pressControl(role: string, name: string) {
-  return userEvent.press(screen.getByRole(role, { name }));
 }
 
 test('draws the app in the chosen appearance', async () => {
@@ -63,7 +59,7 @@ test.each([/^Version \d+\.\d+\.\d+$/, /iPhone’s backup.*may hold your Units da
   async (text) => {
     await renderSettings();
 
-    await pressControl('button', 'About and privacy');
+    await pressButton('About and privacy');
 
     expect(screen.getByText(text)).toBeVisible();
   },
@@ -72,7 +68,7 @@ test.each([/^Version \d+\.\d+\.\d+$/, /iPhone’s backup.*may hold your Units da
 test('shares a backup of all data', async () => {
   const services = await renderSettings();
 
-  await pressControl('button', 'Export a backup');
+  await pressButton('Export a backup');
 
   expect(parseBackup(services.files.sharedFiles[0].text).backup.state).toEqual(STATE);
 });
@@ -80,7 +76,7 @@ test('shares a backup of all data', async () => {
 test('confirms an export', async () => {
   await renderSettings();
 
-  await pressControl('button', 'Export a backup');
+  await pressButton('Export a backup');
 
   expect(screen.getByText(/^Backup created/)).toBeOnTheScreen();
 });
@@ -88,9 +84,7 @@ test('confirms an export', async () => {
 test('shares once on a double tap', async () => {
   const services = await renderSettings();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Export a backup' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Export a backup' }));
-  await advanceTime(0);
+  await doublePressButton('Export a backup');
 
   expect(services.files.sharedFiles).toHaveLength(1);
 });
@@ -99,7 +93,7 @@ test('reports a failed export', async () => {
   const services = await renderSettings();
   services.files.shareFile.mockRejectedValueOnce(new Error('disk is full'));
 
-  await pressControl('button', 'Export a backup');
+  await pressButton('Export a backup');
 
   expect(screen.getByText('Couldn’t export the file. Try again.')).toBeOnTheScreen();
 });
@@ -108,7 +102,7 @@ describeOnPlatform('android', () => {
   test('saves a dated backup to a directory', async () => {
     const services = await renderSettings();
 
-    await pressControl('button', 'Save a backup to a folder');
+    await pressButton('Save a backup to a folder');
 
     expect(services.files.savedFiles).toMatchObject([{ name: 'units-backup-2027-01-09.json' }]);
   });
@@ -117,7 +111,7 @@ describeOnPlatform('android', () => {
     const services = await renderSettings();
     services.files.saveFileToDirectory.mockResolvedValueOnce('canceled');
 
-    await pressControl('button', 'Save a backup to a folder');
+    await pressButton('Save a backup to a folder');
 
     expect(screen.queryByText('Backup saved')).toBeNull();
   });

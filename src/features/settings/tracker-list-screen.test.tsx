@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildReading, buildState, buildTracker } from '@testing/builders';
+import { pressButton } from '@testing/press-control';
 import { readStoredState, renderAppWithState } from '@testing/stored-state';
 
 const STATE = buildState({ trackers: [buildTracker()], readings: [buildReading()] });
@@ -15,7 +16,7 @@ test('says when there are no trackers', async () => {
 test('opens a tracker that has no card', async () => {
   await renderAppWithState(STATE, OPTIONS);
 
-  await userEvent.press(screen.getByRole('button', { name: /^Weight/ }));
+  await pressButton(/^Weight/);
 
   expect(screen.getByRole('button', { name: 'Add reading' })).toBeVisible();
 });
@@ -27,8 +28,8 @@ test.each([
   const services = await renderAppWithState(STATE, OPTIONS);
   services.dialogs.isConfirmed = isConfirmed;
 
-  await userEvent.press(screen.getByRole('button', { name: 'Edit' }));
-  await userEvent.press(screen.getByRole('button', { name: 'Delete Weight' }));
+  await pressButton('Edit');
+  await pressButton('Delete Weight');
 
   expect(await readStoredState(services)).toEqual(expectedState);
 });

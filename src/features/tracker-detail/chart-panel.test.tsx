@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { buildReading } from '@testing/builders';
 import { dragPanGesture, fireGesture } from '@testing/gestures';
+import { pressButton, pressControl } from '@testing/press-control';
 import { buildReadings } from '@testing/tracker-fixtures';
-import { findChartNodes, getChart, pressControl, renderTracker } from '@testing/tracker-screen';
+import { findChartNodes, getChart, renderTracker } from '@testing/tracker-screen';
 
 const readings = [
   buildReading({ takenAt: '2024-03-15T07:30:00Z', valueBase: 90, note: 'first day' }),
@@ -42,7 +43,7 @@ test('takes the statistics from the chosen range', async () => {
 test('steps back to the previous period', async () => {
   await renderTracker({ readings });
 
-  await pressControl('button', 'Earlier period');
+  await pressButton('Earlier period');
 
   expect(getChart()).toHaveAccessibleName('Chart of 1 reading: 83 kilograms, 1 Dec 2026');
 });
@@ -51,9 +52,9 @@ test.each(['Later period', /Back to today/])(
   'returns to the current period with %s',
   async (name) => {
     await renderTracker({ readings });
-    await pressControl('button', 'Earlier period');
+    await pressButton('Earlier period');
 
-    await pressControl('button', name);
+    await pressButton(name);
 
     expect(screen.getByText('11 Dec 2026 – 9 Jan 2027')).toBeOnTheScreen();
   },
@@ -91,7 +92,7 @@ test('opens the selected reading', async () => {
   await renderTracker({ readings });
   await fireGesture('chart-tap');
 
-  await pressControl('button', /^Selected reading/);
+  await pressButton(/^Selected reading/);
 
   expect(screen.getByText('Saved as 81 kg')).toBeOnTheScreen();
 });
@@ -130,7 +131,7 @@ describe('with no readings in range', () => {
   });
 
   test('offers the period of the latest reading', async () => {
-    await pressControl('button', 'Show the latest');
+    await pressButton('Show the latest');
 
     expect(getChart()).toHaveAccessibleName('Chart of 1 reading: 90 kilograms, 15 Mar 2024');
   });

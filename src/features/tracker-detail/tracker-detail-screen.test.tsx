@@ -2,10 +2,11 @@ import { screen } from 'expo-router/testing-library';
 
 import { advanceTime } from '@testing/advance-time';
 import { changeAppState } from '@testing/app-state';
+import { pressButton } from '@testing/press-control';
 import { readStoredState } from '@testing/stored-state';
 import { setTimeZone } from '@testing/time-zone';
 import { buildReadings, NOW } from '@testing/tracker-fixtures';
-import { findChartNodes, pressControl, renderTracker } from '@testing/tracker-screen';
+import { findChartNodes, renderTracker } from '@testing/tracker-screen';
 
 import { generateReadings } from '../../../dev/demo-data/generate-readings';
 
@@ -20,7 +21,7 @@ test('invites the first reading', async () => {
 test('offers the CSV import while empty', async () => {
   await renderTracker();
 
-  await pressControl('button', 'Import CSV');
+  await pressButton('Import CSV');
 
   expect(screen).toHavePathnameWithParams('/csv-import?trackerId=tracker-1');
 });
@@ -147,8 +148,8 @@ describe('today', () => {
 
 describe('menu', () => {
   async function selectMenuItem(label) {
-    await pressControl('button', 'Tracker menu');
-    await pressControl('button', label);
+    await pressButton('Tracker menu');
+    await pressButton(label);
   }
 
   test.each([

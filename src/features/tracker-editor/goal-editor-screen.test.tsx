@@ -1,18 +1,19 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '@testing/press-control';
 import { pressKeys } from '@testing/press-keys';
 import { readStoredState } from '@testing/stored-state';
 import { buildReadings } from '@testing/tracker-fixtures';
-import { pressControl, renderTracker } from '@testing/tracker-screen';
+import { renderTracker } from '@testing/tracker-screen';
 
 const initialUrl = '/goal-editor?trackerId=tracker-1';
 
 test('shows the distance left to a new goal', async () => {
   await renderTracker({ readings: buildReadings({ '2027-01-09': 79 }) });
 
-  await pressControl('button', 'Set a goal');
+  await pressButton('Set a goal');
   pressKeys('75');
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   expect(screen.getByText('4 kg to go')).toBeOnTheScreen();
 });
@@ -21,7 +22,7 @@ test('stores the goal in the base unit', async () => {
   const services = await renderTracker({ initialUrl, tracker: { displayUnitId: 'stone-pound' } });
 
   pressKeys('12');
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   expect((await readStoredState(services)).trackers[0].goalValueBase).toBeCloseTo(76.20351816, 9);
 });
@@ -29,7 +30,7 @@ test('stores the goal in the base unit', async () => {
 test('removes the goal', async () => {
   const services = await renderTracker({ initialUrl, tracker: { goalValueBase: 75 } });
 
-  await pressControl('button', 'Remove goal');
+  await pressButton('Remove goal');
 
   expect((await readStoredState(services)).trackers[0].goalValueBase).toBeNull();
 });

@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton, pressControl } from '@testing/press-control';
 import { readStoredState } from '@testing/stored-state';
 import { buildTrackerInUnit } from '@testing/tracker-fixtures';
-import { pressControl, renderTracker } from '@testing/tracker-screen';
+import { renderTracker } from '@testing/tracker-screen';
 
 const initialUrl = '/tracker-editor?trackerId=tracker-1';
 
@@ -11,7 +12,7 @@ test('saves a new name and color', async () => {
 
   fireEvent.changeText(screen.getByLabelText('Name'), ' Sam ');
   await pressControl('radio', 'Teal');
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   expect((await readStoredState(services)).trackers).toMatchObject([
     { name: 'Sam', color: 'volume' },
@@ -22,7 +23,7 @@ test('saves the unit label of a plain number', async () => {
   const services = await renderTracker({ initialUrl, tracker: buildTrackerInUnit(null) });
 
   fireEvent.changeText(screen.getByLabelText('Unit label'), 'steps');
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   expect((await readStoredState(services)).trackers).toMatchObject([{ unitLabel: 'steps' }]);
 });
@@ -31,7 +32,7 @@ test('refuses a blank name', async () => {
   await renderTracker({ initialUrl });
 
   fireEvent.changeText(screen.getByLabelText('Name'), '  ');
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Give the tracker a name');
 });
@@ -46,7 +47,7 @@ test('asks before discarding edits', async () => {
   const { dialogs } = await renderTracker({ initialUrl });
   await pressControl('radio', 'Teal');
 
-  await pressControl('button', 'Close');
+  await pressButton('Close');
 
   expect(dialogs.requests).toMatchObject([{ title: 'Discard changes?' }]);
 });
