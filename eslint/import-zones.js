@@ -1,4 +1,4 @@
-const { existsSync, readdirSync } = require('node:fs');
+const { readdirSync } = require('node:fs');
 const path = require('node:path');
 
 const FEATURE_DEPENDENCIES = [
@@ -25,10 +25,7 @@ const ALLOWED_IMPORTS = {
   'create-app.tsx': [...FEATURE_DEPENDENCIES, 'features'],
 };
 
-function listFeatureNames() {
-  const featuresDirectory = path.join(__dirname, '../src/features');
-  return existsSync(featuresDirectory) ? readdirSync(featuresDirectory) : [];
-}
+const FEATURE_NAMES = readdirSync(path.join(__dirname, '../src/features'));
 
 function createZone(directory, allowedDirectories) {
   const exceptions = [directory, ...allowedDirectories];
@@ -44,7 +41,7 @@ const LAYER_ZONES = [
   ...Object.entries(ALLOWED_IMPORTS).map(([directory, allowedDirectories]) =>
     createZone(directory, allowedDirectories),
   ),
-  ...listFeatureNames().map((name) => createZone(`features/${name}`, FEATURE_DEPENDENCIES)),
+  ...FEATURE_NAMES.map((name) => createZone(`features/${name}`, FEATURE_DEPENDENCIES)),
   {
     target: ['./dev', './testing', './e2e', './benchmarks'],
     from: './src/device',

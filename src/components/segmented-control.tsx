@@ -17,7 +17,6 @@ type SegmentedControlProps<Value> = {
   options: readonly SegmentOption<Value>[];
   selectedValue: Value;
   onChange: (value: Value) => void;
-  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -28,7 +27,7 @@ export function SegmentedControl<Value>({
   options,
   selectedValue,
   onChange,
-  isDisabled = false,
+
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
@@ -47,7 +46,7 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-label={option.spokenLabel ?? option.label}
             aria-checked={isSelected}
-            disabled={isDisabled}
+
             onPress={() => onChange(option.value)}
             style={styles.target}
           >

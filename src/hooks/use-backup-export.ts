@@ -2,10 +2,11 @@ import { createBackupFile } from '@/persistence/create-backup-file';
 import { selectPersistedState } from '@/store/select-persisted-state';
 import { useAppStore } from '@/store/store-hooks';
 
-import { useFileExport, type FileExport, type Notice } from './use-file-export';
+import type { ShowNotice } from './notice';
+import { useFileExport, type FileExport } from './use-file-export';
 
 /** Exports the store's data, so the backup also holds changes that have failed to save. */
-export function useBackupExport(showNotice: (notice: Notice) => void): FileExport {
+export function useBackupExport(showNotice: ShowNotice): FileExport {
   const store = useAppStore();
   return useFileExport(
     'Backup',

@@ -3,12 +3,11 @@ import { useCallback } from 'react';
 import { getClipboardText, type FormattedQuantity } from '@/domain/units/formatted-quantity';
 import { useServices } from '@/services/use-services';
 
+import type { Notice } from './notice';
 import { useHaptics } from './use-haptics';
 
-type CopyOutcome = { message: string; isError: boolean };
-
 /** Returns a function that copies a quantity and resolves to the content for `showToast`. */
-export function useCopyQuantity(): (quantity: FormattedQuantity) => Promise<CopyOutcome> {
+export function useCopyQuantity(): (quantity: FormattedQuantity) => Promise<Notice> {
   const { clipboard } = useServices();
   const playHaptic = useHaptics();
   return useCallback(
@@ -19,7 +18,7 @@ export function useCopyQuantity(): (quantity: FormattedQuantity) => Promise<Copy
         return { message: 'Could not copy. Try again.', isError: true };
       }
       playHaptic('success');
-      return { message: 'Copied', isError: false };
+      return { message: 'Copied' };
     },
     [clipboard, playHaptic],
   );

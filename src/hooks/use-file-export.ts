@@ -3,10 +3,8 @@ import { Platform } from 'react-native';
 import type { OutputFile } from '@/services/services';
 import { useServices } from '@/services/use-services';
 
+import type { ShowNotice } from './notice';
 import { useExclusiveTask } from './use-exclusive-task';
-
-/** What to show in a toast. */
-export type Notice = { message: string; isError?: boolean };
 
 export type FileExport = {
   onShare: () => Promise<void>;
@@ -18,7 +16,7 @@ export type FileExport = {
 export function useFileExport(
   fileLabel: string,
   createFile: () => OutputFile | Promise<OutputFile>,
-  showNotice: (notice: Notice) => void,
+  showNotice: ShowNotice,
 ): FileExport {
   const { files } = useServices();
   const { runTask } = useExclusiveTask();

@@ -1,7 +1,7 @@
 import { undoImport, type UndoOutcome } from '@/store/import-thunks';
 import { useAppDispatch } from '@/store/store-hooks';
 
-import type { Notice } from './use-file-export';
+import type { Notice, ShowNotice } from './notice';
 
 const NOTICES: Record<UndoOutcome, Notice> = {
   saved: { message: 'Import undone' },
@@ -10,7 +10,7 @@ const NOTICES: Record<UndoOutcome, Notice> = {
 };
 
 /** Returns a function that undoes the last import of a backup and reports the outcome. */
-export function useImportUndo(showNotice: (notice: Notice) => void): () => Promise<void> {
+export function useImportUndo(showNotice: ShowNotice): () => Promise<void> {
   const dispatch = useAppDispatch();
   return async () => showNotice(NOTICES[await dispatch(undoImport())]);
 }

@@ -4,10 +4,11 @@ import type { OutputFile } from '@/services/services';
 import { createMainDocument, createTrackerDocument } from './documents';
 import { createJsonFile } from './json-file';
 import { SCHEMA_VERSION } from './migrations';
+import { BYTES_PER_MEGABYTE } from './pick-text-file';
 
 export const BACKUP_FORMAT = 'units-backup';
 export const MAX_BACKUP_SIZE_MEGABYTES = 80;
-export const MAX_BACKUP_SIZE_BYTES = MAX_BACKUP_SIZE_MEGABYTES * 1_000_000;
+export const MAX_BACKUP_SIZE_BYTES = MAX_BACKUP_SIZE_MEGABYTES * BYTES_PER_MEGABYTE;
 
 /**
  * Throws rather than return a file that is too large to import. That takes about 40,000 notes

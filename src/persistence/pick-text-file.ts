@@ -1,5 +1,7 @@
 import type { FileService } from '@/services/services';
 
+export const BYTES_PER_MEGABYTE = 1_000_000;
+
 export type PickTextFileResult =
   | { status: 'ok'; fileName: string; text: string }
   | { status: 'canceled' }

@@ -20,7 +20,7 @@ type NewDashboard = { name: string; symbol: DashboardSymbol; template: Template 
 export function createDashboard(
   { name, symbol, template }: NewDashboard,
   regionCode: string,
-): AppThunk<void> {
+): AppThunk {
   return (dispatch, getState) => {
     const state = getState();
     if (!selectCanAddDashboard(state) || !selectCanApplyTemplate(state, template)) {
@@ -35,7 +35,7 @@ export function createDashboard(
 }
 
 /** Deletes `dashboardId` and its cards, unless it is the only dashboard. Trackers remain. */
-export function deleteDashboard(dashboardId: string): AppThunk<void> {
+export function deleteDashboard(dashboardId: string): AppThunk {
   return (dispatch, getState) => {
     const otherDashboard = selectDashboards(getState()).find(({ id }) => id !== dashboardId);
     if (otherDashboard === undefined) {

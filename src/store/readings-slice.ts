@@ -1,6 +1,6 @@
 import { createSlice, freeze, original, type PayloadAction } from '@reduxjs/toolkit';
 
-import { MAX_READING_COUNT, type Reading } from '@/domain/trackers/reading';
+import { countReadings, MAX_READING_COUNT, type Reading } from '@/domain/trackers/reading';
 import { insertReadings } from '@/domain/trackers/sorted-readings';
 
 import { replaceState } from './replace-state';
@@ -13,10 +13,6 @@ const NO_READINGS: Reading[] = [];
 
 function getReadings(state: ReadingsState, trackerId: string): Reading[] {
   return state[trackerId] ?? NO_READINGS;
-}
-
-function countReadings(state: ReadingsState): number {
-  return Object.values(state).reduce((count, readings) => count + readings.length, 0);
 }
 
 /** Reads past the Immer draft and freezes the result, so that Immer visits no reading. */

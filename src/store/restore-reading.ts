@@ -5,7 +5,7 @@ import { addReadings, selectTrackerReadings } from './readings-slice';
 import { selectTrackerById } from './trackers-slice';
 
 /** Undoes the deletion of `reading`, unless its tracker is gone or a backup has restored it. */
-export function restoreReading(reading: Reading): AppThunk<void> {
+export function restoreReading(reading: Reading): AppThunk {
   return (dispatch, getState) => {
     const { trackerId } = reading;
     const hasTracker = selectTrackerById(getState(), trackerId) !== undefined;

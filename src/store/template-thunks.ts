@@ -37,7 +37,7 @@ function findOrCreateTracker(type: TrackerType, regionCode: string): AppThunk<st
  * Fills the active dashboard with the cards of `template`. Changes nothing if that dashboard has a
  * card, or if `selectCanApplyTemplate` is false.
  */
-export function applyTemplate(template: Template, regionCode: string): AppThunk<void> {
+export function applyTemplate(template: Template, regionCode: string): AppThunk {
   return (dispatch, getState) => {
     const state = getState();
     const dashboardId = selectActiveDashboardId(state);

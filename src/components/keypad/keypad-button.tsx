@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
 import Delete from 'lucide-react-native/icons/delete';
 import { memo, type ReactElement } from 'react';
@@ -18,7 +19,7 @@ type KeypadButtonProps = {
   onPressKey: (key: KeypadKey) => void;
 };
 
-type KeyFace = { label: string; text?: string; icon?: typeof Delete };
+type KeyFace = { label: string; text?: string; icon?: LucideIcon };
 
 const FUNCTION_KEY_FACES: Partial<Record<KeypadKey, KeyFace>> = {
   backspace: { label: 'Backspace', icon: Delete },

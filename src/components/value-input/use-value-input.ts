@@ -1,4 +1,6 @@
 import { useMemo, useState } from 'react';
+import type { ViewStyle } from 'react-native';
+import type { AnimatedStyle } from 'react-native-reanimated';
 
 import { applyKey } from '@/domain/keypad/apply-key';
 import { focusField, type KeypadKey, type KeypadState } from '@/domain/keypad/keypad-state';
@@ -25,7 +27,7 @@ export type ValueInput = {
   valueBase: number | null;
   isEdited: boolean;
   errorMessage: string | null;
-  shakeStyle: ReturnType<typeof useShake>['shakeStyle'];
+  shakeStyle: AnimatedStyle<ViewStyle>;
   pressKey: (key: KeypadKey) => void;
   setFocusedField: (fieldIndex: number) => void;
   setRulerValue: (value: number) => void;
@@ -37,7 +39,7 @@ export type ValueInput = {
 export function useValueInput(
   trackerUnit: TrackerUnit,
   initialValueBase: number | null,
-  playEffect: (effect: 'tick' | 'key-press' | 'error') => void,
+  playHaptic: (effect: 'tick' | 'key-press' | 'error') => void,
 ): ValueInput {
   const unit = useMemo(
     () => getInputUnit(trackerUnit, initialValueBase),
@@ -55,23 +57,23 @@ export function useValueInput(
   const pressKey = useStableCallback((key: KeypadKey) => {
     const nextState = applyKey(keypadState, key, unit);
     if (nextState === null) {
-      playEffect('error');
+      playHaptic('error');
       startShake();
       return;
     }
-    playEffect('key-press');
+    playHaptic('key-press');
     setKeypadState(nextState);
     setIsSubmitRefused(false);
   });
 
   function setRulerValue(rulerValue: number): void {
-    playEffect('tick');
+    playHaptic('tick');
     setKeypadState(createValueKeypadState(createInputFieldTexts(rulerValue, unit), unit));
   }
 
   function submitValue(): number | null {
     if (valueBase === null) {
-      playEffect('error');
+      playHaptic('error');
       setIsSubmitRefused(true);
     }
     return valueBase;

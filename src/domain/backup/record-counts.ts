@@ -1,6 +1,7 @@
 import { formatCount } from '../numbers/format-count';
 import type { Separators } from '../numbers/format-options';
 import type { PersistedState } from '../persisted-state';
+import { countReadings } from '../trackers/reading';
 
 export const RECORD_KINDS = ['dashboard', 'card', 'tracker', 'reading'] as const;
 
@@ -12,7 +13,7 @@ export function countRecords(state: PersistedState): RecordCounts {
     dashboard: state.dashboards.length,
     card: state.cards.length,
     tracker: state.trackers.length,
-    reading: Object.values(state.readingsByTrackerId).reduce((sum, { length }) => sum + length, 0),
+    reading: countReadings(state.readingsByTrackerId),
   };
 }
 

@@ -20,3 +20,7 @@ export type ReadingTime = Pick<Reading, 'takenAt' | 'utcOffsetMinutes'>;
 
 /** The part of a reading that a chart draws. */
 export type Measurement = ReadingTime & Pick<Reading, 'valueBase'>;
+
+export function countReadings(readingsByTrackerId: Record<string, Reading[]>): number {
+  return Object.values(readingsByTrackerId).reduce((count, readings) => count + readings.length, 0);
+}

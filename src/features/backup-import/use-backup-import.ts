@@ -20,7 +20,7 @@ export function useBackupImport(): BackupImport {
   const dispatch = useAppDispatch();
   const { closeScreen } = useScreenNavigation();
   const { runTask } = useExclusiveTask();
-  const playEffect = useHaptics();
+  const playHaptic = useHaptics();
   const undoImport = useImportUndo(showToast);
   // The sheet takes taps while it closes, and a second import would replace the state to undo to.
   const hasImported = useRef(false);
@@ -31,7 +31,7 @@ export function useBackupImport(): BackupImport {
     }
     hasImported.current = true;
     const isSaved = await dispatch(importState(importedState));
-    playEffect(isSaved ? 'success' : 'error');
+    playHaptic(isSaved ? 'success' : 'error');
     showToast({
       message: isSaved ? 'Backup imported' : 'Imported, but not saved yet',
       isError: !isSaved,

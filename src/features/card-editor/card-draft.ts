@@ -9,11 +9,7 @@ export type ConverterDraft = Extract<CardContent, { kind: 'converter' }>;
 /** `tracker` is either a stored tracker or one that is created with the card. */
 export type CardDraft = ConverterDraft | { kind: 'tracker'; tracker: Tracker };
 
-export function saveCardDraft(
-  draft: CardDraft,
-  dashboardId: string,
-  size: CardSize,
-): AppThunk<void> {
+export function saveCardDraft(draft: CardDraft, dashboardId: string, size: CardSize): AppThunk {
   return (dispatch, getState) => {
     if (draft.kind === 'converter') {
       dispatch(addCard({ dashboardId, size, content: { ...draft, title: draft.title.trim() } }));

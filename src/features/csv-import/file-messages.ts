@@ -3,7 +3,7 @@ import type { Separators } from '@/domain/numbers/format-options';
 import { formatReadingCount } from '@/domain/trackers/format-tracker-value';
 import { MAX_READING_COUNT } from '@/domain/trackers/reading';
 
-import { MAX_CSV_SIZE_MB } from './use-csv-file';
+import { MAX_CSV_SIZE_MEGABYTES } from './use-csv-file';
 
 export type FileMessage = { title: string; message: string };
 
@@ -12,7 +12,7 @@ export function describePickError(status: 'too-large' | 'not-utf-8' | 'unreadabl
     case 'too-large':
       return {
         title: 'File too large',
-        message: `A CSV file can be up to ${MAX_CSV_SIZE_MB} MB. Export a shorter period, or remove the columns you don’t need.`,
+        message: `A CSV file can be up to ${MAX_CSV_SIZE_MEGABYTES} MB. Export a shorter period, or remove the columns you don’t need.`,
       };
     case 'not-utf-8':
       return {

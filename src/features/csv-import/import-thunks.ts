@@ -41,7 +41,7 @@ export function undoReadingsImport({
   trackerId,
   readingIds,
   isNewTracker,
-}: CompletedImport): AppThunk<void> {
+}: CompletedImport): AppThunk {
   return (dispatch, getState) => {
     dispatch(deleteReadings({ trackerId, readingIds }));
     if (isNewTracker && selectTrackerReadings(getState(), trackerId).length === 0) {

@@ -1,10 +1,14 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
-import { pickTextFile, type PickTextFileResult } from '@/persistence/pick-text-file';
+import { useExclusiveTask } from '@/hooks/use-exclusive-task';
+import {
+  BYTES_PER_MEGABYTE,
+  pickTextFile,
+  type PickTextFileResult,
+} from '@/persistence/pick-text-file';
 import { useServices } from '@/services/use-services';
 
-export const MAX_CSV_SIZE_MB = 20;
-const BYTES_PER_MB = 1_000_000;
+export const MAX_CSV_SIZE_MEGABYTES = 20;
 
 type CsvFile = {
   file: Exclude<PickTextFileResult, { status: 'canceled' }> | null;
@@ -20,24 +24,21 @@ export function useCsvFile(): CsvFile {
   const { files } = useServices();
   const [file, setFile] = useState<CsvFile['file']>(null);
   const [pickCount, setPickCount] = useState(0);
-  const [isPicking, setIsPicking] = useState(false);
-  // A second concurrent pick throws, and a double tap can arrive before `isPicking` has rendered.
-  const isPickerOpen = useRef(false);
+  const { isRunning, runTask } = useExclusiveTask();
 
-  async function pickFile(): Promise<void> {
-    if (isPickerOpen.current) {
-      return;
-    }
-    isPickerOpen.current = true;
-    setIsPicking(true);
-    const result = await pickTextFile(files, MAX_CSV_SIZE_MB * BYTES_PER_MB);
+  async function readFile(): Promise<void> {
+    const result = await pickTextFile(files, MAX_CSV_SIZE_MEGABYTES * BYTES_PER_MEGABYTE);
     if (result.status !== 'canceled') {
       setFile(result);
       setPickCount((count) => count + 1);
     }
-    isPickerOpen.current = false;
-    setIsPicking(false);
   }
 
-  return { file, pickCount, isPicking, pickFile, clearFile: () => setFile(null) };
+  return {
+    file,
+    pickCount,
+    isPicking: isRunning,
+    pickFile: () => runTask(readFile),
+    clearFile: () => setFile(null),
+  };
 }

@@ -22,7 +22,7 @@ export function useReadingActions(hasUnsavedChanges: boolean): ReadingActions {
   const dispatch = useAppDispatch();
   const { dialogs } = useServices();
   const { closeScreen } = useScreenNavigation();
-  const playEffect = useHaptics();
+  const playHaptic = useHaptics();
   const allowClosing = useDiscardConfirmation(hasUnsavedChanges);
   // Set from the first press on, so that a double tap acts once.
   const isBusy = useRef(false);
@@ -32,7 +32,7 @@ export function useReadingActions(hasUnsavedChanges: boolean): ReadingActions {
     dispatch(action);
     allowClosing();
     if (await dispatch(flushPendingWrites())) {
-      playEffect('success');
+      playHaptic('success');
       showToast(toastContent);
     }
     closeScreen();

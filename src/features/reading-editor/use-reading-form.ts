@@ -26,8 +26,8 @@ export function useReadingForm(
   { tracker, readings }: TrackerDisplay,
   reading: Reading | null,
 ): ReadingForm {
-  const playEffect = useHaptics();
-  const input = useValueInput(tracker, (reading ?? readings.at(-1))?.valueBase ?? null, playEffect);
+  const playHaptic = useHaptics();
+  const input = useValueInput(tracker, (reading ?? readings.at(-1))?.valueBase ?? null, playHaptic);
   const [initialTime] = useState<ReadingTime>(() => reading ?? createReadingTime(new Date()));
   const [readingTime, setReadingTime] = useState(initialTime);
   const [isFuture, setIsFuture] = useState(false);
@@ -50,7 +50,7 @@ export function useReadingForm(
     const now = new Date();
     if (isFutureTime(readingTime, now)) {
       setIsFuture(true);
-      playEffect('error');
+      playHaptic('error');
       return;
     }
     const savedReading = {

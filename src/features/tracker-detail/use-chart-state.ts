@@ -24,7 +24,7 @@ type ChartState = ChartModel & {
 export function useChartState(display: TrackerDisplay, projection: Projection | null): ChartState {
   const { tracker, readings } = display;
   const { today } = display.dateOptions;
-  const playEffect = useHaptics();
+  const playHaptic = useHaptics();
   const [view, setView] = useState(CURRENT_MONTH_VIEW);
   // An id stays valid when readings are added or deleted, which an index does not.
   const [selectedReadingId, setSelectedReadingId] = useState<string | null>(null);
@@ -52,7 +52,7 @@ export function useChartState(display: TrackerDisplay, projection: Projection | 
 
   function setSelectedPoint(point: SeriesPoint): void {
     if (point !== selectedPoint) {
-      playEffect('tick');
+      playHaptic('tick');
       setSelectedReadingId(readings[point.readingIndex]?.id ?? null);
     }
   }

@@ -9,7 +9,8 @@ const DECIMAL_SEPARATOR_PATTERN = /([.,])\d+[^.,]*$/;
 const CONVENTIONAL_SEPARATORS: Record<string, DecimalSeparator> = { ',': '.', ';': ',' };
 
 export function findAmbiguousSeparator(valueText: string): DecimalSeparator | null {
-  return (AMBIGUOUS_NUMBER_PATTERN.exec(valueText)?.[1] ?? null) as DecimalSeparator | null;
+  const separator = AMBIGUOUS_NUMBER_PATTERN.exec(valueText)?.[1];
+  return separator === '.' || separator === ',' ? separator : null;
 }
 
 function findProvenSeparator(valueText: string): string | null {
