@@ -1,3 +1,4 @@
+import { joinPhrases } from '../join-phrases';
 import { formatCount } from '../numbers/format-count';
 import type { Separators } from '../numbers/format-options';
 import type { PersistedState } from '../persisted-state';
@@ -15,12 +16,6 @@ export function countRecords(state: PersistedState): RecordCounts {
     tracker: state.trackers.length,
     reading: countReadings(state.readingsByTrackerId),
   };
-}
-
-/** "a", "a and b" or "a, b and c". */
-export function joinPhrases(phrases: readonly string[]): string {
-  const leadingText = phrases.slice(0, -1).join(', ');
-  return leadingText === '' ? phrases.join('') : `${leadingText} and ${phrases.at(-1)}`;
 }
 
 /** "1 tracker and 20 readings", or an empty string if `nextState` has no more records. */

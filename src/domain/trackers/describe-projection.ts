@@ -1,7 +1,8 @@
 import { getDisplayText } from '../units/formatted-quantity';
+import { formatApproximateDuration } from './format-approximate-duration';
 import { formatInlineDate } from './format-date';
 import { formatEstimate } from './format-tracker-value';
-import { computeDaysToGoal, formatApproximateDuration } from './goal';
+import { computeDaysToGoal } from './goal';
 import type { Projection } from './projection';
 import type { TrackerDisplay } from './tracker-display';
 

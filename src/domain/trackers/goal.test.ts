@@ -2,7 +2,7 @@ import { buildTracker } from '@testing/builders';
 import { AUTO_FORMAT } from '@testing/format-options';
 import { TODAY } from '@testing/tracker-fixtures';
 
-import { computeDaysToGoal, formatApproximateDuration, formatGoalProgress } from './goal';
+import { computeDaysToGoal, formatGoalProgress } from './goal';
 
 const TRACKER = buildTracker({ goalValueBase: 75 });
 
@@ -37,15 +37,3 @@ test.each([
     expect(computeDaysToGoal(TRACKER, projection, TODAY)).toBe(expectedDayCount);
   },
 );
-
-test.each([
-  [0.2, 'about a day'],
-  [4.4, 'about 4 days'],
-  [8, 'about a week'],
-  [15, 'about 2 weeks'],
-  [95, 'about 3 months'],
-  [800, 'about 2 years'],
-  [1e9, 'over 10 years'],
-])('rounds %d days to "%s"', (dayCount, expectedText) => {
-  expect(formatApproximateDuration(dayCount)).toBe(expectedText);
-});

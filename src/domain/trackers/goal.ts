@@ -9,14 +9,6 @@ import { convertToDisplayValue } from './tracker-unit';
 
 type GoalProgress = { displayText: string; spokenText: string };
 
-/** Each applies below its `limitDayCount`. */
-const DURATION_UNITS = [
-  { name: 'day', dayCount: 1, limitDayCount: 6.5 },
-  { name: 'week', dayCount: 7, limitDayCount: 59 },
-  { name: 'month', dayCount: 365.25 / 12, limitDayCount: 700 },
-  { name: 'year', dayCount: 365.25, limitDayCount: 3653 },
-];
-
 /**
  * "4 kg to go". A goal has no direction, so once `recentSeries` has been on its other side the
  * text only says where the latest reading is: "0.5 kg below".
@@ -62,14 +54,4 @@ export function computeDaysToGoal(
   const elapsedDayCount = Math.max(today - Math.floor(start.day), 0);
   const dayCount = (goalValue - start.value) / dailySlope - elapsedDayCount;
   return Number.isFinite(dayCount) && dayCount > 0 ? dayCount : null;
-}
-
-/** "about a day" or "about 2 weeks". */
-export function formatApproximateDuration(dayCount: number): string {
-  const unit = DURATION_UNITS.find(({ limitDayCount }) => dayCount < limitDayCount);
-  if (unit === undefined) {
-    return 'over 10 years';
-  }
-  const count = Math.round(dayCount / unit.dayCount);
-  return count <= 1 ? `about a ${unit.name}` : `about ${count} ${unit.name}s`;
 }

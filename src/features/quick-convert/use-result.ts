@@ -1,7 +1,5 @@
 import { showToast } from '@/components/toast/show-toast';
-import type { Conversion } from '@/domain/converter/conversion';
 import { formatInUnit } from '@/domain/converter/format-conversion';
-import { CARD_LIMIT_MESSAGE } from '@/domain/dashboards/card';
 import { getIngredientName } from '@/domain/ingredients/ingredients';
 import { createMatchConversion, type QueryMatch } from '@/domain/query/match-query';
 import {
@@ -9,18 +7,11 @@ import {
   getSpokenText,
   type FormattedQuantity,
 } from '@/domain/units/formatted-quantity';
-import { getUnit } from '@/domain/units/units';
 import { useCopyQuantity } from '@/hooks/use-copy-quantity';
-import { useHaptics } from '@/hooks/use-haptics';
 import { useLocale } from '@/hooks/use-locale';
 import { useNumberFormat } from '@/hooks/use-number-format';
-import { useScreenNavigation } from '@/hooks/use-screen-navigation';
-import { useSingleCall } from '@/hooks/use-single-call';
-import { addCard } from '@/store/card-thunks';
-import { selectCanAddCard } from '@/store/cards-slice';
-import { selectActiveDashboardId } from '@/store/dashboards-slice';
-import { useAppDispatch, useAppSelector } from '@/store/store-hooks';
 
+import { useAddAsCard } from './use-add-as-card';
 import { useOpenConverter } from './use-open-converter';
 
 type Result = {
@@ -35,27 +26,6 @@ type Result = {
   openInConverter: () => void;
   addAsCard: () => void;
 };
-
-function useAddAsCard(conversion: Conversion): () => void {
-  const dispatch = useAppDispatch();
-  const playHaptic = useHaptics();
-  const { returnToDashboard } = useScreenNavigation();
-  const dashboardId = useAppSelector(selectActiveDashboardId);
-  const canAddCard = useAppSelector((state) => selectCanAddCard(state, dashboardId));
-  const addCardOnce = useSingleCall(() => {
-    dispatch(
-      addCard({
-        dashboardId,
-        size: 'small',
-        content: { kind: 'converter', conversion, title: '' },
-      }),
-    );
-    playHaptic('success');
-    showToast({ message: 'Card added' });
-    returnToDashboard();
-  });
-  return canAddCard ? addCardOnce : () => showToast({ message: CARD_LIMIT_MESSAGE, isError: true });
-}
 
 /** The text and the actions of one result. */
 export function useResult(match: QueryMatch): Result {

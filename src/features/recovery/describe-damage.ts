@@ -1,4 +1,5 @@
-import { joinPhrases, RECORD_KINDS } from '@/domain/backup/record-counts';
+import { RECORD_KINDS } from '@/domain/backup/record-counts';
+import { joinPhrases } from '@/domain/join-phrases';
 import { formatCount } from '@/domain/numbers/format-count';
 import type { Separators } from '@/domain/numbers/format-options';
 import type { ValidationIssue } from '@/persistence/validation/validation-issue';

@@ -2,14 +2,13 @@ import type { UnitId } from '../../units/units';
 import type { CsvTarget } from '../csv-types';
 import { normalizeText } from '../normalize-text';
 import { parseHeader } from '../values/parse-header';
+import { AMBIGUOUS_TIME_NAMES, isDateOrTimeHeader } from './header-names';
 import {
-  AMBIGUOUS_TIME_NAMES,
   GENERIC_VALUE_NAMES,
-  isDateOrTimeHeader,
   MEASUREMENT_NAMES,
-  normalizeHeaderName,
   SECONDARY_MEASUREMENT_NAMES,
-} from './header-names';
+} from './measurement-names';
+import { normalizeHeaderName } from './normalize-header-name';
 
 type Column = { columnIndex: number; name: string; unitId: UnitId | null; isDerived: boolean };
 

@@ -1,5 +1,5 @@
-import type { TrackerType } from '../../trackers/tracker-type';
-import { createTermSet, normalizeText } from '../normalize-text';
+import { createTermSet } from '../normalize-text';
+import { normalizeHeaderName } from './normalize-header-name';
 
 const DATE_NAMES = createTermSet(
   'date, day, date time, datetime, date and time, timestamp, time stamp, start date, start',
@@ -43,61 +43,6 @@ export const GROUP_NAMES = createTermSet(
   'user, person, family member, family members, aktivitätstyp, type d activité, tipo de actividad',
   'tipo di attività, tipo de atividade, activiteittype, aktivitetstyp, aktivitetstype, 활동 유형',
 );
-
-export const GENERIC_VALUE_NAMES = createTermSet(
-  'value, reading, amount, wert, valeur, valor, valore, waarde, värde',
-);
-
-export const MEASUREMENT_NAMES: Record<TrackerType, ReadonlySet<string>> = {
-  weight: createTermSet(
-    'weight, body weight, bodyweight, body mass, gewicht, körpergewicht, poids, peso',
-    'peso corporal, vikt, vekt, vægt, waga, masa ciała, paino, ağırlık, вес, 体重, 體重, 체중',
-  ),
-  height: createTermSet(
-    'height, body height, größe, grösse, körpergröße, taille, altura, estatura, altezza, lengte',
-    'längd, høyde, højde, wzrost, pituus, рост, 身長, 身高',
-  ),
-  waist: createTermSet(
-    'waist, waist circumference, waist size, taille, taillenumfang, bauchumfang, tour de taille',
-    'cintura, vita, girovita, tailleomtrek, midja, midje, talje, talia, талия, ウエスト, 腰围',
-  ),
-  distance: createTermSet(
-    'distance, distanz, strecke, entfernung, distancia, distanza, afstand, distans, distanse',
-    'sträcka, dystans, matka, расстояние, 距離, 距离, 거리',
-  ),
-  temperature: createTermSet(
-    'temperature, temp, body temperature, temperatur, körpertemperatur, temperatura, temperatuur',
-    'lämpötila, температура, 体温, 温度, 체온',
-  ),
-  'run-time': createTermSet(
-    'run time, runtime, running time, running duration, finish time, duration, dauer, laufzeit',
-    'durée, duración, durata, duração, duur, varaktighet, タイム',
-  ),
-  custom: new Set(),
-};
-
-/** Second choices, for a file that has none of `MEASUREMENT_NAMES`. */
-export const SECONDARY_MEASUREMENT_NAMES: Partial<Record<TrackerType, ReadonlySet<string>>> = {
-  weight: createTermSet('average weight, actual weight, scale weight, current weight, my weight'),
-  distance: createTermSet('total distance'),
-  'run-time': createTermSet('moving time, elapsed time, total time'),
-};
-
-const BRACKETED_TEXT_PATTERN = /[([].*[)\]]/;
-const PUNCTUATION_PATTERN = /[\s#*:.,/&'’_-]+/g;
-
-/** "weightKg" and "weight_kg" become "weight Kg" and "weight kg". */
-export function separateIdentifier(headerText: string): string {
-  return headerText.replace(/([a-z]{3})([A-Z])/g, '$1 $2').replaceAll('_', ' ');
-}
-
-/** Gives a header in the form of the lists above: "#dateTime (UTC)" is "date time". */
-export function normalizeHeaderName(headerText: string): string {
-  return normalizeText(separateIdentifier(headerText))
-    .replace(BRACKETED_TEXT_PATTERN, ' ')
-    .replace(PUNCTUATION_PATTERN, ' ')
-    .trim();
-}
 
 export function isDateOrTimeHeader(headerText: string): boolean {
   const name = normalizeHeaderName(headerText);

@@ -1,5 +1,6 @@
 import { parseDateTimeText } from '../dates/parse-date-time';
-import { isDateOrTimeHeader, normalizeHeaderName } from './header-names';
+import { isDateOrTimeHeader } from './header-names';
+import { normalizeHeaderName } from './normalize-header-name';
 import { getCell, type CsvRow } from './parse-csv-rows';
 
 export type CsvTable = {

@@ -2,7 +2,7 @@ import { findUnitIds } from '../../query/find-unit-ids';
 import { normalizeCharacters } from '../../query/normalize-characters';
 import type { CategoryId } from '../../units/category-id';
 import { getUnit, type UnitId } from '../../units/units';
-import { normalizeHeaderName, separateIdentifier } from '../table/header-names';
+import { normalizeHeaderName, separateIdentifier } from '../table/normalize-header-name';
 
 /** `name` is normalized, and excludes the unit. */
 type Header = { name: string; unitId: UnitId | null };
