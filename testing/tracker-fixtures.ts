@@ -1,4 +1,5 @@
 import type { DateOptions } from '@/domain/trackers/format-date';
+import { DAY_MS } from '@/domain/trackers/local-time';
 import type { Reading } from '@/domain/trackers/reading';
 import type { Tracker } from '@/domain/trackers/tracker';
 import { getUnit, type UnitId } from '@/domain/units/units';
@@ -7,7 +8,7 @@ import { buildReading, buildTracker } from './builders';
 
 /** Days from 1 January 1970 to `isoDate`, such as "2027-01-09". */
 export function parseDay(isoDate: string): number {
-  return Date.parse(isoDate) / 86_400_000;
+  return Date.parse(isoDate) / DAY_MS;
 }
 
 export const NOW = '2027-01-09T09:41:00Z';

@@ -17,11 +17,11 @@ type ReadingSeries = {
   intervalDays?: number;
   /** Given in turn to the readings, newest first. */
   notes?: readonly string[];
-  seed?: number;
 };
 
 /** The share of a reading's noise that carries over to the next, as water weight does. */
 const NOISE_CORRELATION = 0.45;
+const RANDOM_SEED = 20_270_109;
 
 /** The Park-Miller generator. It returns numbers between 0 and 1. */
 function createRandomGenerator(seed: number): () => number {
@@ -36,8 +36,8 @@ function createRandomGenerator(seed: number): () => number {
 /** Returns noisy morning readings, oldest first. The same `series` gives the same readings. */
 export function generateReadings(series: ReadingSeries): Reading[] {
   const { trackerId, readingCount, now, getTrendValue, noiseAmplitude } = series;
-  const { decimalCount = 1, intervalDays = 1, notes = [''], seed = 20_270_109 } = series;
-  const getRandomNumber = createRandomGenerator(seed);
+  const { decimalCount = 1, intervalDays = 1, notes = [''] } = series;
+  const getRandomNumber = createRandomGenerator(RANDOM_SEED);
   const readings: Reading[] = [];
   let noise = 0;
 

@@ -12,6 +12,8 @@ type OpenAppOptions = {
 const DEFAULT_NOW = '2027-01-09T09:41:00Z';
 /** A development server builds the bundle during the first load. */
 const LOAD_TIMEOUT_MS = 110_000;
+const MAX_HEIGHT_WITHOUT_HOME_INDICATOR = 700;
+const HOME_INDICATOR_INSET = 34;
 
 function seedStorage(storageEntries: Record<string, string>): void {
   if (sessionStorage.getItem('isSeeded') === null) {
@@ -36,10 +38,10 @@ function offsetDate(offsetMs: number): void {
 
 /** Reports the home indicator of dev/public/phone-frame.css as a real safe-area inset. */
 async function emulateBottomInset(page: Page): Promise<void> {
-  const hasHomeIndicator = (page.viewportSize()?.height ?? 0) > 700;
+  const hasHomeIndicator = (page.viewportSize()?.height ?? 0) > MAX_HEIGHT_WITHOUT_HOME_INDICATOR;
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', {
-    insets: { bottom: hasHomeIndicator ? 34 : 0 },
+    insets: { bottom: hasHomeIndicator ? HOME_INDICATOR_INSET : 0 },
   });
 }
 

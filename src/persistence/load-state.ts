@@ -52,7 +52,9 @@ function parseContents(contentsByKey: Map<string, JsonObject>): Omit<StorageDama
       issuesByKey.set(key, issues);
     }
   }
-  trackerDocuments.sort((a, b) => compareTimestamps(a.tracker.createdAt, b.tracker.createdAt));
+  trackerDocuments.sort((first, second) =>
+    compareTimestamps(first.tracker.createdAt, second.tracker.createdAt),
+  );
 
   const main = parseMainDocument(contentsByKey.get(MAIN_KEY) ?? {}, trackerDocuments);
   if (main.issues.length > 0) {

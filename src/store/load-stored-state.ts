@@ -23,8 +23,9 @@ export function loadStoredState(storage: StorageService): AppThunk<Promise<LoadO
       getState: () => selectPersistedState(getState()),
       staleKeys: result.staleKeys,
       onWriteEnd: (isSaved) => {
-        if (selectHasSaveFailed(getState()) === isSaved) {
-          dispatch(setHasSaveFailed(!isSaved));
+        const hasSaveFailed = !isSaved;
+        if (hasSaveFailed !== selectHasSaveFailed(getState())) {
+          dispatch(setHasSaveFailed(hasSaveFailed));
         }
       },
     });

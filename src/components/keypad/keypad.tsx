@@ -16,6 +16,8 @@ type KeypadProps = {
   onPressKey: (key: KeypadKey) => void;
 };
 
+const KEY_GAP = 8;
+const COMPACT_KEY_GAP = 5;
 const KEY_ROWS: readonly (readonly (DigitKey | FunctionKey)[])[] = [
   ['7', '8', '9', 'backspace'],
   ['4', '5', '6', 'clear'],
@@ -30,7 +32,7 @@ export const Keypad = memo(function Keypad({
   hasNextField,
   onPressKey,
 }: KeypadProps): ReactElement {
-  const gap = keyHeight > MIN_TOUCH_SIZE ? 8 : 5;
+  const gap = keyHeight > MIN_TOUCH_SIZE ? KEY_GAP : COMPACT_KEY_GAP;
   return (
     <View style={{ gap }}>
       {KEY_ROWS.map((keys, rowIndex) => (

@@ -42,8 +42,11 @@ function findCategoryError(
   locale: QueryLocale,
 ): QueryError | null {
   const [toUnitId] = findUnitIds(targetText, locale);
-  const source = toUnitId && parseQuantity(sourceText, locale)[0];
-  if (toUnitId === undefined || source === undefined) {
+  if (toUnitId === undefined) {
+    return null;
+  }
+  const [source] = parseQuantity(sourceText, locale);
+  if (source === undefined) {
     return null;
   }
   const fromCategoryId = getUnit(source.unitId).categoryId;

@@ -1,6 +1,6 @@
 import type { IngredientId } from '../ingredients/ingredients';
 import { getRegionalUnitId } from '../units/regional-units';
-import { getUnit, type UnitId } from '../units/units';
+import { getUnit, isMetricUnit, type UnitId } from '../units/units';
 import { findUnitIds, getUnitIndex, isInCategories } from './find-unit-ids';
 import { getKitchenCategoryIds, rankKitchenUnitIds } from './kitchen-units';
 import { getUnitRegionCode, listCounterparts } from './list-counterparts';
@@ -69,11 +69,12 @@ export function findTargetUnitIds(
   }
   const key = getUnitKey(targetText);
   if (SYSTEM_KEYS.includes(key)) {
+    const isMetricTarget = key === 'metric';
     const systemRegionCode = key === 'us' ? 'US' : 'GB';
     return [
       getRegionalUnitId(source.unitId, systemRegionCode),
       ...listCounterparts(source, ingredientId, systemRegionCode),
-    ].filter((unitId) => (getUnit(unitId).system === 'metric') === (key === 'metric'));
+    ].filter((unitId) => isMetricUnit(unitId) === isMetricTarget);
   }
   return findNamedUnitIds(targetText, source, ingredientId, regionCode).flatMap((unitId) => {
     const companionIds = (COMPANION_UNIT_IDS[unitId] ?? []).filter((companionId) =>

@@ -2,7 +2,7 @@ import type { QuantityInput } from '../converter/conversion';
 import type { CategoryId } from '../units/category-id';
 import { convertValue } from '../units/convert-value';
 import { createInputFieldTexts, parseFieldText } from '../units/field-texts';
-import { getUnit, type UnitId } from '../units/units';
+import { getUnit, isMetricUnit, type UnitId } from '../units/units';
 import { findUnitIds } from './find-unit-ids';
 import { NUMBER_PATTERN, parseNumberText } from './parse-number-text';
 import type { ParseOptions } from './parsed-quantity';
@@ -51,11 +51,9 @@ function getImpliedUnitId(previousUnitId: UnitId, numberText: string): UnitId | 
 
 /** A smaller unit of another system is a target: `5'4 cm` is not 5 ft plus 4 cm. */
 function isSubunit(unitId: UnitId, largerUnitId: UnitId): boolean {
-  const unit = getUnit(unitId);
-  const largerUnit = getUnit(largerUnitId);
   return (
-    unit.factor < largerUnit.factor &&
-    (unit.system === 'metric') === (largerUnit.system === 'metric')
+    getUnit(unitId).factor < getUnit(largerUnitId).factor &&
+    isMetricUnit(unitId) === isMetricUnit(largerUnitId)
   );
 }
 

@@ -57,7 +57,8 @@ function parseSimpleQuantity(
 
 function createParsedQuantity(input: QuantityInput, isNegative: boolean): ParsedQuantity {
   const hasFraction = input.fieldTexts.at(-1)?.includes('/');
-  const unit = getUnit((hasFraction && FRACTIONAL_UNIT_IDS[input.unitId]) || input.unitId);
+  const fractionalUnitId = hasFraction ? FRACTIONAL_UNIT_IDS[input.unitId] : undefined;
+  const unit = getUnit(fractionalUnitId ?? input.unitId);
   const fieldTexts = setMinusSign(input.fieldTexts, isNegative);
   return {
     value: parseFieldTexts(fieldTexts, unit),

@@ -10,6 +10,7 @@ export type TickRank = 0 | 1 | 2 | 3;
 const TAPE_MEASURE_TICKS: readonly TickRank[] = [0, 3, 2, 3, 1, 3, 2, 3];
 const HALF_MINUTE_TICKS: readonly TickRank[] = [0, 2, 2, 1, 2, 2];
 const QUARTER_TICKS: readonly TickRank[] = [0, 2, 1, 2];
+const QUARTER_TICK_STEPS = [0.25, 0.5];
 const DECIMAL_TICKS: readonly TickRank[] = [0, 2, 2, 2, 2, 1, 2, 2, 2, 2];
 
 /** The ticks from one label up to the next, one for each step. */
@@ -20,7 +21,7 @@ export function getTickPattern(unit: DisplayUnit): readonly TickRank[] {
   if (unit.notation === 'pace') {
     return HALF_MINUTE_TICKS;
   }
-  return unit.rulerStep === 0.25 || unit.rulerStep === 0.5 ? QUARTER_TICKS : DECIMAL_TICKS;
+  return QUARTER_TICK_STEPS.includes(unit.rulerStep) ? QUARTER_TICKS : DECIMAL_TICKS;
 }
 
 /** The short form of `value` under a tick: "20", "7 1/2", "5′10″", "12 st 7" or "5:30". */

@@ -9,7 +9,10 @@ export type ChartGoal = { value: number; position: 'on-scale' | 'above' | 'below
 const MAX_GOAL_DISTANCE_RATIO = 1.25;
 
 export function locateGoal(tracker: Tracker, plottedValues: Interval): ChartGoal | null {
-  const value = convertToDisplayValue(tracker.goalValueBase ?? NaN, tracker);
+  if (tracker.goalValueBase === null) {
+    return null;
+  }
+  const value = convertToDisplayValue(tracker.goalValueBase, tracker);
   if (!Number.isFinite(value)) {
     return null;
   }

@@ -61,3 +61,7 @@ export function getUnit(unitId: UnitId): Unit {
 export function getCategoryUnits(categoryId: CategoryId): Unit[] {
   return UNITS.filter((unit) => unit.categoryId === categoryId);
 }
+
+export function isMetricUnit(unitId: UnitId): boolean {
+  return getUnit(unitId).system === 'metric';
+}
