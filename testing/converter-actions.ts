@@ -30,7 +30,7 @@ export async function selectPickerOption(
   await advanceTime(TRANSITION_DURATION_MS);
 }
 
-/** A positive `stepCount` raises the value. Resolves when a ruler that does not coast is at rest. */
+/** A positive `stepCount` raises the value. Resolves when a ruler with no fling is at rest. */
 export async function dragRuler(
   rulerLabel: string,
   stepCount: number,

@@ -10,7 +10,7 @@ import { createFakeStorage, type FakeStorage } from './fakes/fake-storage';
 export async function loadValidState(storage: FakeStorage): Promise<PersistedState> {
   const result = await loadState(createFakeStorage(Object.fromEntries(storage.entries)));
   if (result.status !== 'ok') {
-    const issues = result.status === 'damaged' ? [...result.issuesByKey] : [];
+    const issues = result.status === 'corrupt' ? [...result.issuesByKey] : [];
     throw new Error(`loadState returned status ${result.status}: ${JSON.stringify(issues)}`);
   }
   return result.state;

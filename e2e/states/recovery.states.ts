@@ -9,10 +9,10 @@ import { tapButton, tapControl } from '../support/tap-control';
 
 const DEMO_ENTRIES = createStorageEntries(createDemoState('2027-01-09T09:41:00Z'));
 
-test('one damaged tracker', async ({ page }) => {
+test('one corrupt tracker', async ({ page }) => {
   const storageEntries = { ...DEMO_ENTRIES, 'tracker:waist': '{"schemaVer' };
   await openApp(page, { route: '/settings', storageEntries });
-  await captureState(page, 'recovery-damaged');
+  await captureState(page, 'recovery-corrupt');
   await tapButton(page, 'Continue');
   await page.getByText('About and privacy').scrollIntoViewIfNeeded();
   await captureState(page, 'recovery-archive');

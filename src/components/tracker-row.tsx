@@ -17,7 +17,7 @@ type TrackerRowProps = {
   readings: readonly Reading[];
   formatOptions: FormatOptions;
   onPress: () => void;
-  /** True or false makes the row one of a set of choices. Without it the row leads onward. */
+  /** True or false makes the row one of a set of choices. Without it the row is a link. */
   isSelected?: boolean;
 };
 

@@ -39,7 +39,7 @@ describeOnPlatform('ios', () => {
   });
 });
 
-test('logs a native failure in place of throwing it', async () => {
+test('logs a native failure instead of throwing it', async () => {
   const nativeError = new Error('No haptics engine');
   const warningSpy = jest.spyOn(console, 'warn').mockImplementation();
   jest.mocked(Haptics.selectionAsync).mockRejectedValueOnce(nativeError);

@@ -2,7 +2,7 @@ import { nanoid } from '@reduxjs/toolkit';
 
 import type { Card } from './dashboards/card';
 import type { Dashboard } from './dashboards/dashboard';
-import { areDefaultSettings, DEFAULT_SETTINGS, type Settings } from './settings';
+import { hasDefaultSettings, DEFAULT_SETTINGS, type Settings } from './settings';
 import type { Reading } from './trackers/reading';
 import type { Tracker } from './trackers/tracker';
 
@@ -35,7 +35,7 @@ export function createInitialState(): PersistedState {
 /** True if `state` holds nothing that the user made or chose. */
 export function isInitialState({ settings, dashboards, cards, trackers }: PersistedState): boolean {
   return (
-    areDefaultSettings(settings) &&
+    hasDefaultSettings(settings) &&
     dashboards.length === 1 &&
     dashboards[0]?.name === INITIAL_DASHBOARD.name &&
     dashboards[0].symbol === INITIAL_DASHBOARD.symbol &&

@@ -13,7 +13,7 @@ export const DEFAULT_SETTINGS: Settings = {
   decimalPlaces: 'auto',
 };
 
-export function areDefaultSettings(settings: Settings): boolean {
+export function hasDefaultSettings(settings: Settings): boolean {
   const names = Object.keys(DEFAULT_SETTINGS) as (keyof Settings)[];
   return names.every((name) => settings[name] === DEFAULT_SETTINGS[name]);
 }

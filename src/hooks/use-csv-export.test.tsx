@@ -15,7 +15,7 @@ async function openTrackerMenu() {
   return services;
 }
 
-test('says when the file could not be exported', async () => {
+test('shows an error when the file could not be exported', async () => {
   const { files } = await openTrackerMenu();
   files.shareFile.mockRejectedValueOnce(new Error('No space left on device'));
 

@@ -46,7 +46,7 @@ test('fits 50,000 notes of 280 four-byte characters in a file that imports', () 
   expect(parseBackup(text).status).toBe('ok');
 });
 
-test('refuses to write a file that is too large to import', () => {
+test('throws for a file that is too large to import', () => {
   const state = buildLargestState('\u0001'.repeat(280));
 
   expect(() => createBackupFile(state, NOW)).toThrow('exceeds MAX_BACKUP_SIZE_BYTES');

@@ -72,7 +72,7 @@ test('skips a tombstone and marks its key for removal', async () => {
   });
 });
 
-test('a damaged reading costs only itself', async () => {
+test('drops only a corrupt reading', async () => {
   const result = await loadWithEntries({
     'tracker:a': ENTRIES['tracker:a'].replace(':81', ':null'),
   });
@@ -83,7 +83,7 @@ test('a damaged reading costs only itself', async () => {
   });
 });
 
-test('a damaged tracker name costs only itself', async () => {
+test('replaces only a corrupt tracker name', async () => {
   const result = await loadWithEntries({
     'tracker:a': ENTRIES['tracker:a'].replace('"Weight"', '7'),
   });
@@ -94,7 +94,7 @@ test('a damaged tracker name costs only itself', async () => {
   });
 });
 
-test('does not guess the category of a tracker whose unit contradicts it', async () => {
+test('does not infer the category of a tracker whose unit contradicts it', async () => {
   const result = await loadWithEntries({
     'tracker:a': ENTRIES['tracker:a'].replace('kilogram', 'meter'),
   });
@@ -102,17 +102,17 @@ test('does not guess the category of a tracker whose unit contradicts it', async
   expect(result.validState.trackers).toEqual([STATE.trackers[1]]);
 });
 
-test('a damaged card costs only itself', async () => {
+test('drops only a corrupt card', async () => {
   const result = await loadWithEntries({ main: ENTRIES.main.replace('"pound"', '"poun"') });
 
   expect(result.validState).toEqual({ ...STATE, cards: [STATE.cards[1]] });
 });
 
 test.each([
-  ['cut short', '{"schemaVersion":1,"tra'],
+  ['truncated', '{"schemaVersion":1,"tra'],
   ['empty', ''],
   ['a copy of another tracker', ENTRIES['tracker:a']],
-])('a tracker key that is %s costs only itself', async (_, value) => {
+])('drops only the tracker whose value is %s', async (_, value) => {
   const result = await loadWithEntries({ 'tracker:b': value });
 
   expect(result.validState).toEqual({
@@ -122,17 +122,20 @@ test.each([
   });
 });
 
-test.each(['{"sche', 'null'])('the main value %j costs no reading', async (value) => {
+test.each(['{"sche', 'null'])('keeps every reading when the main value is %j', async (value) => {
   const result = await loadWithEntries({ main: value });
 
   expect(result.validState.readingsByTrackerId).toEqual(STATE.readingsByTrackerId);
 });
 
-test.each(['main', 'tracker:b'])('reports a newer version in %s beside damage', async (key) => {
-  const result = await loadWithEntries({ 'tracker:a': '{', [key]: '{"schemaVersion":99}' });
+test.each(['main', 'tracker:b'])(
+  'reports a newer version in %s when another key is corrupt',
+  async (key) => {
+    const result = await loadWithEntries({ 'tracker:a': '{', [key]: '{"schemaVersion":99}' });
 
-  expect(result).toEqual({ status: 'newer-version' });
-});
+    expect(result).toEqual({ status: 'newer-version' });
+  },
+);
 
 test('reports storage that cannot list its keys', async () => {
   const storage = createFakeStorage(ENTRIES);

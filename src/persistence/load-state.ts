@@ -11,16 +11,18 @@ import { parseMainDocument } from './validation/parse-main-document';
 import { parseTrackerDocument } from './validation/parse-tracker-document';
 import type { ValidationIssue } from './validation/validation-issue';
 
-export type StorageDamage = {
+export type StorageCorruption = {
   /** Every record that is still valid. */
   validState: PersistedState;
-  /** Has an entry for each damaged or unreadable key. */
+  /** Has an entry for each corrupt or unreadable key. */
   issuesByKey: Map<string, ValidationIssue[]>;
   snapshot: StorageSnapshot;
 };
 
 export type LoadFailure =
-  ({ status: 'damaged' } & StorageDamage) | { status: 'unavailable' } | { status: 'newer-version' };
+  | ({ status: 'corrupt' } & StorageCorruption)
+  | { status: 'unavailable' }
+  | { status: 'newer-version' };
 
 export type LoadResult = { status: 'ok'; state: PersistedState; staleKeys: string[] } | LoadFailure;
 
@@ -38,7 +40,9 @@ function decodeValues(values: Map<string, string>): Map<string, JsonObject> | nu
   return contentsByKey;
 }
 
-function parseContents(contentsByKey: Map<string, JsonObject>): Omit<StorageDamage, 'snapshot'> {
+function parseContents(
+  contentsByKey: Map<string, JsonObject>,
+): Omit<StorageCorruption, 'snapshot'> {
   const issuesByKey = new Map<string, ValidationIssue[]>();
   const trackerDocuments: TrackerDocument[] = [];
   for (const key of [...contentsByKey.keys()].filter(isTrackerKey)) {
@@ -81,7 +85,7 @@ export function parseSnapshot(snapshot: StorageSnapshot): LoadResult {
   const { validState, issuesByKey } = parseContents(contentsByKey);
   return issuesByKey.size === 0
     ? { status: 'ok', state: validState, staleKeys }
-    : { status: 'damaged', validState, issuesByKey, snapshot };
+    : { status: 'corrupt', validState, issuesByKey, snapshot };
 }
 
 /** Reads, migrates and validates the stored state. It writes nothing, and never rejects. */

@@ -9,9 +9,9 @@ import { createStorageEntries } from './storage-entries';
 
 const STATE = buildState({ trackers: [buildTracker()], readings: [buildReading()] });
 const ENTRIES = createStorageEntries(STATE);
-const DAMAGED_ENTRIES = { ...ENTRIES, 'tracker:b': '{"sche' };
+const CORRUPT_ENTRIES = { ...ENTRIES, 'tracker:b': '{"sche' };
 
-function failReads(storage: FakeStorage, failingKey: string) {
+function injectReadFailure(storage: FakeStorage, failingKey: string) {
   storage.getItem.mockImplementation(async (key) => {
     if (key === failingKey) {
       throw new Error('database disk image is malformed');
@@ -24,15 +24,15 @@ beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-09T09:41:00Z') }));
 
 describe('keepValidData', () => {
   test('leaves storage that loads the valid records', async () => {
-    const storage = createFakeStorage(DAMAGED_ENTRIES);
+    const storage = createFakeStorage(CORRUPT_ENTRIES);
 
     await keepValidData(storage, await loadState(storage));
 
     expect(await loadValidState(storage)).toEqual(STATE);
   });
 
-  test('archives a damaged value in the transaction that replaces it', async () => {
-    const storage = createFakeStorage(DAMAGED_ENTRIES);
+  test('archives a corrupt value in the transaction that replaces it', async () => {
+    const storage = createFakeStorage(CORRUPT_ENTRIES);
 
     await keepValidData(storage, await loadState(storage));
 
@@ -44,7 +44,7 @@ describe('keepValidData', () => {
 
   test('lets later loads skip a tracker that storage cannot read', async () => {
     const storage = createFakeStorage(ENTRIES);
-    failReads(storage, 'tracker:tracker-1');
+    injectReadFailure(storage, 'tracker:tracker-1');
 
     await keepValidData(storage, await loadState(storage));
 
@@ -53,10 +53,10 @@ describe('keepValidData', () => {
 
   test('loads a skipped tracker once storage can read it again', async () => {
     const storage = createFakeStorage(ENTRIES);
-    failReads(storage, 'tracker:tracker-1');
+    injectReadFailure(storage, 'tracker:tracker-1');
     await keepValidData(storage, await loadState(storage));
 
-    failReads(storage, 'no key');
+    injectReadFailure(storage, 'no key');
 
     expect((await loadState(storage)).state).toEqual(STATE);
   });
@@ -73,15 +73,15 @@ describe('keepValidData', () => {
 
 describe('resetStorage', () => {
   test('leaves the state of a fresh install', async () => {
-    const storage = createFakeStorage(DAMAGED_ENTRIES);
+    const storage = createFakeStorage(CORRUPT_ENTRIES);
 
     await resetStorage(storage);
 
     expect(isInitialState(await loadValidState(storage))).toBe(true);
   });
 
-  test.each(Object.entries(DAMAGED_ENTRIES))('archives the value of %s', async (key, value) => {
-    const storage = createFakeStorage(DAMAGED_ENTRIES);
+  test.each(Object.entries(CORRUPT_ENTRIES))('archives the value of %s', async (key, value) => {
+    const storage = createFakeStorage(CORRUPT_ENTRIES);
 
     await resetStorage(storage);
 

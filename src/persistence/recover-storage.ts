@@ -1,7 +1,7 @@
 import { createInitialState, type PersistedState } from '@/domain/persisted-state';
 import type { StorageService } from '@/services/services';
 
-import { parseSnapshot, type StorageDamage } from './load-state';
+import { parseSnapshot, type StorageCorruption } from './load-state';
 import { readEntries, type StorageSnapshot } from './read-entries';
 import { serializeValue } from './storage-entries';
 import { getArchiveKey, getSkipMarkerKey, isStateKey, MAIN_KEY } from './storage-keys';
@@ -30,13 +30,21 @@ async function replaceValues(
   await storage.multiSet(entries);
 }
 
-/** Leaves storage with every valid record, and an archive of each damaged value. */
-export async function keepValidData(storage: StorageService, damage: StorageDamage): Promise<void> {
-  // A read can fail only briefly, and its value must then not be given up.
-  const retry = await readEntries(storage, (key) => damage.snapshot.unreadableKeys.includes(key));
-  const snapshot = { ...retry, values: new Map([...damage.snapshot.values, ...retry.values]) };
+/** Leaves storage with every valid record, and an archive of each corrupt value. */
+export async function keepValidData(
+  storage: StorageService,
+  corruption: StorageCorruption,
+): Promise<void> {
+  // A read failure can be transient, so each unreadable key is retried before it is skipped.
+  const retrySnapshot = await readEntries(storage, (key) =>
+    corruption.snapshot.unreadableKeys.includes(key),
+  );
+  const snapshot = {
+    ...retrySnapshot,
+    values: new Map([...corruption.snapshot.values, ...retrySnapshot.values]),
+  };
   const result = parseSnapshot(snapshot);
-  if (result.status === 'damaged') {
+  if (result.status === 'corrupt') {
     await replaceValues(storage, snapshot, result.issuesByKey.keys(), result.validState);
   }
 }

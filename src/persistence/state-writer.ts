@@ -10,7 +10,7 @@ const RETRY_DELAY_MS = 5000;
 
 export type StateWriter = {
   /** Resolves to true once every change so far is stored, and to false if the write fails. */
-  flush: () => Promise<boolean>;
+  flushWrites: () => Promise<boolean>;
   flushAfterDebounce: () => void;
   /** Cancels the pending debounce or retry. */
   cancelTimer: () => void;
@@ -66,7 +66,7 @@ export function createStateWriter(options: StateWriterOptions): StateWriter {
     return true;
   }
 
-  function flush(): Promise<boolean> {
+  function flushWrites(): Promise<boolean> {
     lastWrite = lastWrite.then(writePendingKeys);
     return lastWrite;
   }
@@ -77,8 +77,8 @@ export function createStateWriter(options: StateWriterOptions): StateWriter {
 
   function scheduleFlush(delayMs: number): void {
     cancelTimer();
-    timer = setTimeout(flush, delayMs);
+    timer = setTimeout(flushWrites, delayMs);
   }
 
-  return { flush, flushAfterDebounce: () => scheduleFlush(DEBOUNCE_MS), cancelTimer };
+  return { flushWrites, flushAfterDebounce: () => scheduleFlush(DEBOUNCE_MS), cancelTimer };
 }

@@ -5,5 +5,5 @@ import type { AppThunk } from './create-store';
  * the change stays pending and is retried, and every screen shows a banner.
  */
 export function flushPendingWrites(): AppThunk<Promise<boolean>> {
-  return async (_dispatch, _getState, { stateWriter }) => stateWriter?.flush() ?? false;
+  return async (_dispatch, _getState, { stateWriter }) => stateWriter?.flushWrites() ?? false;
 }

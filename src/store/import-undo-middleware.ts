@@ -11,7 +11,7 @@ function hasSameData(state: PersistedState, otherState: PersistedState): boolean
   return shallowEqual(state, { ...otherState, activeDashboardId: state.activeDashboardId });
 }
 
-/** Ends the chance to undo an import at the next change of data, which undoing would lose. */
+/** Clears `stateBeforeImport` at the next change of data, which undoing would lose. */
 export const importUndoMiddleware: Middleware = (store) => (next) => (action) => {
   if (selectStateBeforeImport(store.getState()) === null) {
     return next(action);

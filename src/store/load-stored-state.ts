@@ -33,7 +33,7 @@ export function loadStoredState(storage: StorageService): AppThunk<Promise<LoadO
   };
 }
 
-/** Keeps a discarded store from retrying a write over the data of its successor. */
+/** Keeps a discarded store from retrying a write over the data of a newer store. */
 export function stopSaving(): AppThunk {
   return (_dispatch, _getState, context) => {
     context.stateWriter?.cancelTimer();

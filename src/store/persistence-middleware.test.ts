@@ -144,9 +144,14 @@ test('retries a failed write after 5 seconds', async () => {
   expect((await loadValidState(storage)).settings.appearance).toBe('dark');
 });
 
-test('reports a failed write until a retry succeeds', async () => {
+test('sets hasSaveFailed after a failed write', async () => {
   const { store } = await createStoreWithFailedWrite();
+
   expect(selectHasSaveFailed(store.getState())).toBe(true);
+});
+
+test('clears hasSaveFailed when a retry succeeds', async () => {
+  const { store } = await createStoreWithFailedWrite();
 
   await store.dispatch(flushPendingWrites());
 

@@ -20,7 +20,7 @@ export function createPersistenceMiddleware(context: PersistenceContext): Middle
     if (setCardConversion.match(action)) {
       context.stateWriter?.flushAfterDebounce();
     } else {
-      void context.stateWriter?.flush();
+      void context.stateWriter?.flushWrites();
     }
     return result;
   };

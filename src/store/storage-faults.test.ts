@@ -138,7 +138,7 @@ describe.each([
   );
 
   test.each(WRITE_INDEXES)(
-    'failing write %i, every change is stored in the end',
+    'failing write %i, the retry stores every change',
     async (writeIndex) => {
       const { storage, lastState } = await runSteps({
         writeIndex,

@@ -12,12 +12,12 @@ import { Touchable } from '../touchable';
 
 type AddReadingButtonProps = { tracker: Tracker; onPress?: () => void };
 
-/** How far the button reaches into a card's content. */
+/** The width by which the button overlaps a card's content. */
 export const ADD_BUTTON_CLEARANCE = 30;
 const TARGET_SIZE = 54;
 const DISC_SIZE = 34;
 
-/** The "+" in the corner of a tracker card. Without `onPress` it is only a picture. */
+/** The "+" in the corner of a tracker card. Without `onPress` it is not interactive. */
 export function AddReadingButton({ tracker, onPress }: AddReadingButtonProps): ReactElement {
   const theme = useTheme();
   const disc = (

@@ -21,7 +21,7 @@ export function CardLabel({ children, color, maxWidth }: CardLabelProps): ReactE
     .split(' ')
     .reduce((length, word) => Math.max(length, word.length), 1);
   const widthPerCharacter = maxWidth / longestWordLength;
-  // The label gives up its letter spacing, and then its scale, before it breaks inside a word.
+  // Letter spacing and then font scale are reduced, so that no word wraps.
   const isCondensed =
     widthPerCharacter < (CHARACTER_WIDTH + TEXT_STYLES.label.letterSpacing) * fontScale;
   const maxScale = Math.max(1, Math.floor((widthPerCharacter / CHARACTER_WIDTH) * 10) / 10);

@@ -17,7 +17,7 @@ import { useCardDimensions } from './use-card-dimensions';
 const ILLUSTRATION_SIZES: Record<CardSize, number> = { small: 46, wide: 46, large: 96 };
 const MAX_ILLUSTRATION_WIDTH_RATIO = 0.33;
 /** A drawing has its own margin, so it may extend this far into the card's padding. */
-const ILLUSTRATION_OVERHANG = 4;
+const ILLUSTRATION_OVERFLOW = 4;
 
 const VALUES_BY_SIZE = { small: SmallCardValues, wide: WideCardValues, large: LargeCardValues };
 
@@ -41,7 +41,7 @@ export function ConverterCardContent({
     ILLUSTRATION_SIZES[size],
     contentWidth * MAX_ILLUSTRATION_WIDTH_RATIO,
   );
-  const topWidth = contentWidth - illustrationSize + ILLUSTRATION_OVERHANG;
+  const topWidth = contentWidth - illustrationSize + ILLUSTRATION_OVERFLOW;
   const Values = VALUES_BY_SIZE[size];
   return (
     <View style={styles.content}>
@@ -58,5 +58,5 @@ export function ConverterCardContent({
 
 const styles = StyleSheet.create({
   content: { flex: 1, justifyContent: 'space-between' },
-  illustration: { position: 'absolute', top: -2, right: -ILLUSTRATION_OVERHANG },
+  illustration: { position: 'absolute', top: -2, right: -ILLUSTRATION_OVERFLOW },
 });

@@ -65,7 +65,7 @@ test.each([78, 80])('shows a change from 79 to %i kg in the neutral color', asyn
   expect(screen.getByText(/1 kg · Today/)).toHaveStyle({ color: '#655D50' });
 });
 
-test('a large card with only old readings says so and still shows the latest value', async () => {
+test('a large card with only old readings shows an empty chart and the latest value', async () => {
   await renderCard('large', { '2026-06-01': 82 });
 
   expect(screen.getByText('No readings in the last 30 days')).toBeOnTheScreen();

@@ -14,7 +14,7 @@ type ChartCanvasProps = {
   points: readonly SeriesPoint[];
   frame: PlotFrame;
   color: ColorName;
-  isTrendShown?: boolean;
+  isTrendVisible?: boolean;
   gridValues?: readonly number[];
   /** Skia elements, drawn below the series. */
   children?: ReactNode;
@@ -28,7 +28,7 @@ export function ChartCanvas({
   points,
   frame,
   color,
-  isTrendShown = false,
+  isTrendVisible = false,
   gridValues = [],
   children,
 }: ChartCanvasProps): ReactElement {
@@ -59,7 +59,7 @@ export function ChartCanvas({
             {children}
             <SeriesLines
               readingPoints={chart.points.reading}
-              trendPoints={isTrendShown ? chart.points.trend : null}
+              trendPoints={isTrendVisible ? chart.points.trend : null}
               bounds={chart.chartBounds}
               lineColor={colors[color]}
               surfaceColor={colors.surface}

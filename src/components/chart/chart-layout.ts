@@ -19,23 +19,23 @@ export const VALUE_LABEL_GAP = 9;
 const TIME_AXIS_HEIGHT = 22;
 const MIN_VALUE_TICK_SPACING = 19;
 const MIN_TIME_LABEL_GAP = 10;
-/** How far a label may reach into the padding to the left of the chart. */
-const MAX_LABEL_OVERHANG = 8;
+/** How far a label may overflow into the padding to the left of the chart. */
+const MAX_LABEL_OVERFLOW = 8;
 const MAX_VALUE_LABEL_WIDTH_RATIO = 0.4;
 
 export function getLabelWidth(label: string): number {
   return Math.ceil(label.length * MONO_CHARACTER_WIDTH_EM * TEXT_STYLES.scale.fontSize);
 }
 
-/** A low chart keeps every second tick. */
+/** Drops every second tick if the labels would overlap at `height`. */
 function listFittingTickValues({ valueAxis: { tickValues } }: ChartPlot, height: number): number[] {
-  const isCrowded = tickValues.length * MIN_VALUE_TICK_SPACING > height - TIME_AXIS_HEIGHT;
-  return isCrowded ? tickValues.filter((_, tickIndex) => tickIndex % 2 === 0) : tickValues;
+  const hasOverlap = tickValues.length * MIN_VALUE_TICK_SPACING > height - TIME_AXIS_HEIGHT;
+  return hasOverlap ? tickValues.filter((_, tickIndex) => tickIndex % 2 === 0) : tickValues;
 }
 
-/** Empties each label that would touch the one before it or leave the chart. Its tick stays. */
-function removeCrowdedLabels(ticks: TimeTick[], frame: PlotFrame): TimeTick[] {
-  let minLabelLeft = -MAX_LABEL_OVERHANG;
+/** Clears each label that would overlap the previous one or overflow `frame`. Its tick stays. */
+function removeOverlappingLabels(ticks: TimeTick[], frame: PlotFrame): TimeTick[] {
+  let minLabelLeft = -MAX_LABEL_OVERFLOW;
   return ticks.map((tick) => {
     const labelWidth = getLabelWidth(tick.label);
     const labelLeft = convertDayToX(tick.day, frame) - labelWidth / 2;
@@ -71,6 +71,6 @@ export function createChartLayout(
     frame,
     valueTicks,
     valueLabelFontSize: (TEXT_STYLES.scale.fontSize * labelWidth) / longestLabelWidth,
-    timeTicks: removeCrowdedLabels(createTimeTicks(plot.days, dateOptions), frame),
+    timeTicks: removeOverlappingLabels(createTimeTicks(plot.days, dateOptions), frame),
   };
 }

@@ -25,7 +25,7 @@ export function GoalChip({ goal, goalText, layout: { frame, plot } }: GoalChipPr
   const maxTop = frame.height - frame.padding.bottom - CHIP_HEIGHT - 2;
   const top = Math.min(Math.max(convertValueToY(goal.value, frame) - CHIP_HEIGHT / 2, 0), maxTop);
 
-  // The chip takes the side where the line is further from the goal, so that it covers no reading.
+  // The chip is aligned to the side where the line is further from the goal, so that it covers no reading.
   const leftValue = plot.points[0]?.value ?? goal.value;
   const rightValue = (plot.projection?.end ?? plot.points.at(-1))?.value ?? goal.value;
   const isOnLeft = Math.abs(leftValue - goal.value) >= Math.abs(rightValue - goal.value);

@@ -9,7 +9,7 @@ export type PlotFrame = {
   values: Interval;
 };
 
-/** Room for the dot on a point at the edge of the plot. */
+/** Padding for the dot on a point at the edge of the plot. */
 export const DOT_CLEARANCE = 7;
 
 export function getPlotWidth({ width, padding }: PlotFrame): number {

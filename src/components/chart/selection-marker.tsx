@@ -12,7 +12,7 @@ type SelectionMarkerProps = { point: ChartPoint; frame: PlotFrame; color: ColorN
 
 const RING_SIZE = 13;
 
-/** Lies over the canvas, so that moving it does not draw the chart again. */
+/** An overlay on the canvas, so that moving it does not redraw the chart. */
 export function SelectionMarker({ point, frame, color }: SelectionMarkerProps): ReactElement {
   const { colors } = useTheme();
   const left = convertDayToX(point.day, frame) - RING_SIZE / 2;

@@ -6,7 +6,7 @@ import { applyOpacity } from '@/theme/apply-opacity';
 
 type SeriesLinesProps = {
   readingPoints: PointsArray;
-  /** With a trend, the readings are drawn faintly below it. */
+  /** With a trend, the readings are drawn below it at reduced opacity. */
   trendPoints: PointsArray | null;
   bounds: ChartBounds;
   lineColor: string;
@@ -16,9 +16,9 @@ type SeriesLinesProps = {
 export const LINE_WIDTH = 2;
 export const DOT_RADIUS = 4;
 const AREA_OPACITY = 0.2;
-const FAINT_LINE_OPACITY = 0.3;
-const FAINT_DOT_OPACITY = 0.5;
-/** Closer than this, the readings' dots would merge into a band. */
+const READING_LINE_OPACITY = 0.3;
+const READING_DOT_OPACITY = 0.5;
+/** Closer than this, the readings' dots would overlap. */
 const MIN_DOT_SPACING = 5;
 
 export function SeriesLines({
@@ -31,7 +31,7 @@ export function SeriesLines({
   const mainPoints = trendPoints ?? readingPoints;
   const lastPoint = readingPoints.at(-1);
   const hasLines = readingPoints.length > 1;
-  const hasRoomForDots = readingPoints.length * MIN_DOT_SPACING <= bounds.right - bounds.left;
+  const canFitDots = readingPoints.length * MIN_DOT_SPACING <= bounds.right - bounds.left;
   const lineProps = { color: lineColor, strokeJoin: 'round', strokeCap: 'round' } as const;
   return (
     <>
@@ -45,10 +45,20 @@ export function SeriesLines({
         </Area>
       )}
       {hasLines && trendPoints && (
-        <Line {...lineProps} points={readingPoints} strokeWidth={1} opacity={FAINT_LINE_OPACITY} />
+        <Line
+          {...lineProps}
+          points={readingPoints}
+          strokeWidth={1}
+          opacity={READING_LINE_OPACITY}
+        />
       )}
-      {trendPoints && hasRoomForDots && (
-        <Scatter points={readingPoints} radius={2} color={lineColor} opacity={FAINT_DOT_OPACITY} />
+      {trendPoints && canFitDots && (
+        <Scatter
+          points={readingPoints}
+          radius={2}
+          color={lineColor}
+          opacity={READING_DOT_OPACITY}
+        />
       )}
       {hasLines && <Line {...lineProps} points={mainPoints} strokeWidth={LINE_WIDTH} />}
       {typeof lastPoint?.y === 'number' && (

@@ -13,7 +13,6 @@ import { DOT_CLEARANCE } from './plot-frame';
 type SparklineProps = {
   /** Sorted by `takenAt`, oldest first. All of them are drawn, downsampled to fit `width`. */
   readings: readonly Measurement[];
-  /** A `Tracker` will do. */
   trackerUnit: TrackerUnit;
   color: ColorName;
   width: number;
@@ -44,7 +43,7 @@ export const Sparkline = memo(function Sparkline({
   const days = { minimum: minimum < maximum ? minimum : maximum - 1, maximum };
   const values = padInterval(getEnclosingInterval(points.map((point) => point.value)));
   const frame = { width, height, padding: PADDING, days, values };
-  // A grid line shows that a lone dot belongs to a chart.
+  // A grid line shows that a single dot belongs to a chart.
   const gridValues = points.length === 1 ? points.map((point) => point.value) : [];
   return <ChartCanvas points={points} frame={frame} color={color} gridValues={gridValues} />;
 });

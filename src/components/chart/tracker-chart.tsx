@@ -34,7 +34,7 @@ export const TrackerChart = memo(function TrackerChart({
         points={plot.points}
         frame={frame}
         color={tracker.color}
-        isTrendShown={tracker.isTrendEnabled}
+        isTrendVisible={tracker.isTrendEnabled}
         gridValues={layout.valueTicks.map((tick) => tick.value)}
       >
         {goal?.position === 'on-scale' && (

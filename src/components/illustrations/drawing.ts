@@ -1,13 +1,13 @@
-/** A fill and stroke style. `getPaints` resolves each name to the theme's colors. */
+/** A "Shape" has a fill and a stroke, and a "Fill" has no stroke. `getPaints` gives the colors. */
 export type PaintName =
   | 'outline'
-  | 'detail'
-  | 'wash'
-  | 'tint'
-  | 'brass'
-  | 'paper'
-  | 'backdrop'
-  | 'ink'
+  | 'thinOutline'
+  | 'tintShape'
+  | 'tintFill'
+  | 'accentShape'
+  | 'surfaceShape'
+  | 'backgroundFill'
+  | 'solidShape'
   | 'colorLine'
   | 'colorFill'
   | 'accentLine';

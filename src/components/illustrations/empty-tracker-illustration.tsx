@@ -8,11 +8,14 @@ import { buildCirclePath, buildRectPath } from './shape-paths';
 import { buildTickColumnPath, buildTickRowPath } from './tick-paths';
 
 const CHART: Drawing = transformDrawing('rotate(-5 186 100)', [
-  { paint: 'paper', path: buildRectPath({ x: 38, y: 46, width: 204, height: 158, radius: 5 }) },
-  { paint: 'tint', path: 'M66 178v-22l26-10 30-24 28 12 36-34v78z' },
+  {
+    paint: 'surfaceShape',
+    path: buildRectPath({ x: 38, y: 46, width: 204, height: 158, radius: 5 }),
+  },
+  { paint: 'tintFill', path: 'M66 178v-22l26-10 30-24 28 12 36-34v78z' },
   { paint: 'outline', path: 'M66 68v110h154' },
   {
-    paint: 'detail',
+    paint: 'thinOutline',
     path:
       buildTickColumnPath({
         x: 66,
@@ -25,24 +28,24 @@ const CHART: Drawing = transformDrawing('rotate(-5 186 100)', [
   },
   { paint: 'colorLine', strokeDasharray: '2 7', path: 'M66 156l26-10 30-24 28 12 36-34' },
   {
-    paint: 'paper',
+    paint: 'surfaceShape',
     path:
       buildCirclePath(92, 146, 4.5) +
       buildCirclePath(122, 122, 4.5) +
       buildCirclePath(150, 134, 4.5),
   },
-  { paint: 'brass', path: buildCirclePath(140, 50, 8) },
-  { paint: 'detail', path: 'M136 50a4 4 0 0 1 4-4' },
+  { paint: 'accentShape', path: buildCirclePath(140, 50, 8) },
+  { paint: 'thinOutline', path: 'M136 50a4 4 0 0 1 4-4' },
 ]);
 
 const PENCIL: Drawing = transformDrawing('translate(186 100) rotate(44)', [
-  { paint: 'brass', path: 'M-8-24v-72H8v72z' },
+  { paint: 'accentShape', path: 'M-8-24v-72H8v72z' },
   {
-    paint: 'paper',
+    paint: 'surfaceShape',
     path: 'M0 0l-8-24q4-5 8 0 4-5 8 0z' + 'M-8-96v-16a5 5 0 0 1 5-5h6a5 5 0 0 1 5 5v16z',
   },
-  { paint: 'detail', path: 'M0-24v-72M-8-100H8M-8-104H8' },
-  { paint: 'ink', path: 'M0 0l-2.6-8h5.2z' },
+  { paint: 'thinOutline', path: 'M0-24v-72M-8-100H8M-8-104H8' },
+  { paint: 'solidShape', path: 'M0 0l-2.6-8h5.2z' },
 ]);
 
 const DRAWING: Drawing = [...CHART, ...PENCIL];

@@ -19,9 +19,9 @@ type KeypadButtonProps = {
   onPressKey: (key: KeypadKey) => void;
 };
 
-type KeyFace = { label: string; text?: string; icon?: LucideIcon };
+type KeyContent = { label: string; text?: string; icon?: LucideIcon };
 
-const FUNCTION_KEY_FACES: Partial<Record<KeypadKey, KeyFace>> = {
+const FUNCTION_KEY_CONTENTS: Partial<Record<KeypadKey, KeyContent>> = {
   backspace: { label: 'Backspace', icon: Delete },
   clear: { label: 'Clear', text: 'C' },
   sign: { label: 'Plus or minus', text: '±' },
@@ -36,36 +36,36 @@ export const KeypadButton = memo(function KeypadButton({
   onPressKey,
 }: KeypadButtonProps): ReactElement {
   const { colors, shadows } = useTheme();
-  const functionFace = FUNCTION_KEY_FACES[keypadKey];
-  const digitFace =
+  const functionContent = FUNCTION_KEY_CONTENTS[keypadKey];
+  const digitContent =
     keypadKey === 'decimal'
       ? { label: 'Decimal point', text: decimalSeparator }
       : { label: keypadKey, text: keypadKey };
-  const face: KeyFace = functionFace ?? digitFace;
+  const content: KeyContent = functionContent ?? digitContent;
   return (
     <Touchable
-      aria-label={face.label}
+      aria-label={content.label}
       disabled={isDisabled}
       onPress={() => onPressKey(keypadKey)}
       style={[
         styles.key,
         {
-          backgroundColor: functionFace ? colors.surfaceSunken : colors.surface,
+          backgroundColor: functionContent ? colors.surfaceSunken : colors.surface,
           borderColor: colors.border,
           boxShadow: shadows.key,
         },
       ]}
       pressedStyle={[styles.pressedKey, { backgroundColor: colors.border }]}
     >
-      {face.icon ? (
-        <Icon icon={face.icon} size={24} color="accent" />
+      {content.icon ? (
+        <Icon icon={content.icon} size={24} color="accent" />
       ) : (
         <Text
           allowFontScaling={false}
-          color={functionFace ? 'accent' : 'text'}
-          style={functionFace ? styles.functionText : styles.digitText}
+          color={functionContent ? 'accent' : 'text'}
+          style={functionContent ? styles.functionText : styles.digitText}
         >
-          {face.text}
+          {content.text}
         </Text>
       )}
     </Touchable>

@@ -31,10 +31,10 @@ const ACTIVATION_DISTANCE = 6;
 /** A drag that moves this far vertically first belongs to the scroll view. */
 const SCROLL_DISTANCE = 10;
 /** In points per second. */
-const FLICK_VELOCITY = 500;
-const COAST_DURATION_MS = 750;
+const MIN_FLING_VELOCITY = 500;
+const FLING_DURATION_MS = 750;
 /** A cubic ease-out starts at 3 times its mean speed, so this continues the finger's speed. */
-const COAST_SECONDS_AT_RELEASE_SPEED = COAST_DURATION_MS / 1000 / 3;
+const FLING_SECONDS_AT_RELEASE_SPEED = FLING_DURATION_MS / 1000 / 3;
 const SNAP_DURATION_MS = 120;
 
 /** Moves `animatedPosition` on the UI thread, and reports each whole position that it reaches. */
@@ -90,17 +90,17 @@ export function useRulerGesture(options: RulerGestureOptions): RulerGesture {
           animatedPosition.set(clamp(draggedPosition, minimumPosition, maximumPosition));
           isMoving.set(true);
         })
-        // Also runs after a touch that only interrupted the coasting, which then has to snap.
+        // Also runs after a touch that only interrupted a fling, which then has to snap.
         .onFinalize((event, isCompleted) => {
           if (!isMoving.get()) {
             return;
           }
-          const isFlick = isCompleted && Math.abs(event.velocityX) >= FLICK_VELOCITY;
-          const coastDistance = isFlick ? event.velocityX * COAST_SECONDS_AT_RELEASE_SPEED : 0;
-          const restPosition = Math.round(animatedPosition.get() - coastDistance / TICK_SPACING);
+          const isFling = isCompleted && Math.abs(event.velocityX) >= MIN_FLING_VELOCITY;
+          const flingDistance = isFling ? event.velocityX * FLING_SECONDS_AT_RELEASE_SPEED : 0;
+          const restPosition = Math.round(animatedPosition.get() - flingDistance / TICK_SPACING);
           const finalPosition = clamp(restPosition, minimumPosition, maximumPosition);
           const timing = {
-            duration: isFlick ? COAST_DURATION_MS : SNAP_DURATION_MS,
+            duration: isFling ? FLING_DURATION_MS : SNAP_DURATION_MS,
             easing: Easing.out(Easing.cubic),
           };
           animatedPosition.set(

@@ -13,7 +13,7 @@ type ScreenScrollViewProps = {
   hasActionBar?: boolean;
 };
 
-/** Room between the caret and the keyboard for the field's error and an `ActionBar`. */
+/** The offset between the caret and the keyboard for the field's error and an `ActionBar`. */
 const KEYBOARD_CLEARANCE = 124;
 
 export function ScreenScrollView({

@@ -25,7 +25,7 @@ export function ToastMessage({ content, isVisible }: ToastMessageProps): ReactEl
         style={[
           styles.toast,
           action && styles.toastWithAction,
-          !(isVisible && action) && styles.untouchable,
+          !(isVisible && action) && styles.nonInteractive,
           { backgroundColor: inverseTheme.colors.surface, boxShadow: theme.shadows.floating },
         ]}
       >
@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     borderRadius: 24,
   },
   toastWithAction: { alignSelf: 'stretch', minHeight: 50, paddingRight: 10 },
-  untouchable: { pointerEvents: 'none' },
+  nonInteractive: { pointerEvents: 'none' },
   message: { flexShrink: 1, paddingVertical: 11 },
   action: { marginLeft: 'auto' },
 });

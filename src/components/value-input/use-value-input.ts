@@ -48,7 +48,7 @@ export function useValueInput(
   const [keypadState, setKeypadState] = useState(() =>
     createValueKeypadState(createInitialFieldTexts(initialValueBase, trackerUnit), unit),
   );
-  const [isSubmitRefused, setIsSubmitRefused] = useState(false);
+  const [isSubmitRejected, setIsSubmitRefused] = useState(false);
   const { shakeStyle, startShake } = useShake();
   const { fieldTexts } = keypadState;
   const value = parseFieldTexts(fieldTexts, unit);
@@ -86,7 +86,7 @@ export function useValueInput(
     valueBase,
     isEdited: isValueEdited(fieldTexts, trackerUnit, initialValueBase),
     // An empty field or a 0 can be the start of a valid number, so its error waits for Save.
-    errorMessage: value !== 0 || isSubmitRefused ? errorMessage : null,
+    errorMessage: value !== 0 || isSubmitRejected ? errorMessage : null,
     shakeStyle,
     pressKey,
     setFocusedField: (fieldIndex) => setKeypadState(focusField(keypadState, fieldIndex, unit)),

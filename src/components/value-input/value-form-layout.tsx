@@ -9,13 +9,13 @@ import { ActionBar } from '../screen/action-bar';
 import { useIsShortWindow } from '../use-window-layout';
 
 type ValueFormLayoutProps = {
-  /** A `ValuePanel` and any further fields. They scroll; the keypad and Save stay in place. */
+  /** A `ValuePanel` and any further fields. They scroll; the keypad and Save are fixed. */
   children: ReactNode;
   keypad: ReactNode;
   onSave: () => void;
 };
 
-/** Room between the caret and the keyboard for the `ActionBar`. */
+/** The offset between the caret and the keyboard for the `ActionBar`. */
 const KEYBOARD_CLEARANCE = 92;
 const SHORT_WINDOW_GAP = 5;
 

@@ -25,7 +25,7 @@ type ValuePanelProps = {
   caption: string;
   /** Smaller, and with no caption. */
   isCompact?: boolean;
-  isRulerShown?: boolean;
+  isRulerVisible?: boolean;
   onFocus?: () => void;
 };
 
@@ -35,7 +35,7 @@ export function ValuePanel({
   display,
   caption,
   isCompact = false,
-  isRulerShown = true,
+  isRulerVisible = true,
   onFocus,
 }: ValuePanelProps): ReactElement {
   const { tracker, formatOptions } = display;
@@ -70,10 +70,10 @@ export function ValuePanel({
           <FittedText text={caption} variant="caption" maxWidth={width - CARD_PADDING} />
         )}
       </View>
-      {isRulerShown && keypadState.isChoosingFraction && (
+      {isRulerVisible && keypadState.isChoosingFraction && (
         <FractionChoices onPressKey={input.pressKey} />
       )}
-      {isRulerShown && !keypadState.isChoosingFraction && (
+      {isRulerVisible && !keypadState.isChoosingFraction && (
         <Ruler
           label="Value ruler"
           value={input.value}

@@ -90,9 +90,14 @@ describe('swapping', () => {
   });
 
   test('to a value in scientific notation leaves nothing to edit', () => {
-    const hugeConversion = swapUnits(buildConverterState('9999', 'terabyte', 'byte').conversion);
+    const scientificConversion = swapUnits(
+      buildConverterState('9999', 'terabyte', 'byte').conversion,
+    );
 
-    expect(formatSides(applyKeySequence(hugeConversion, '⌫').conversion)).toEqual(['0 B', '0 TB']);
+    expect(formatSides(applyKeySequence(scientificConversion, '⌫').conversion)).toEqual([
+      '0 B',
+      '0 TB',
+    ]);
   });
 });
 

@@ -45,7 +45,7 @@ export function getActiveUnit(state: ConverterState): Unit {
   return getUnit(getSideUnitId(state.conversion, state.activeSide));
 }
 
-/** Returns null when `key` is refused. */
+/** Returns null when `key` is rejected. */
 export function applyConverterKey(state: ConverterState, key: KeypadKey): ConverterState | null {
   const unit = getActiveUnit(state);
   const keypad = applyKey(state.keypad, key, unit);

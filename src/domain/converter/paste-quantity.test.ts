@@ -40,7 +40,7 @@ test('exchanges the units when the pasted one is on the other side', () => {
   });
 });
 
-test('takes over a pasted ingredient', () => {
+test('applies a pasted ingredient', () => {
   expect(pasteText('2 cups flour', 'us-cup', 'milliliter').conversion).toMatchObject({
     ingredientId: 'plain-flour',
     toUnitId: 'gram',

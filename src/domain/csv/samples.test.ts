@@ -81,7 +81,7 @@ test('1,000 mutated samples never throw or give a reading that cannot be stored'
     'e999',
     '\0',
   ];
-  const edit = fc.record({
+  const editArbitrary = fc.record({
     position: fc.nat(),
     deletedLength: fc.nat(8),
     insertedText: fc.oneof(fc.constantFrom(...insertions), fc.string({ unit: 'binary' })),
@@ -94,7 +94,7 @@ test('1,000 mutated samples never throw or give a reading that cannot be stored'
   fc.assert(
     fc.property(
       fc.constantFrom(...SAMPLES),
-      fc.array(edit, { minLength: 1, maxLength: 5 }),
+      fc.array(editArbitrary, { minLength: 1, maxLength: 5 }),
       ({ csvText, options }, edits) => {
         const { readings = [] } = parseCsv(edits.reduce(applyEdit, csvText), options);
         return readings.every(

@@ -9,7 +9,7 @@ import { applyKey } from './apply-key';
 import { createKeypadState } from './keypad-state';
 import { normalizeFieldTexts } from './normalize-field-texts';
 
-/** Every field starts as 9. A refused key leaves the state unchanged. */
+/** Every field starts as 9. A rejected key leaves the state unchanged. */
 function applyKeySequence(keySequence, unitId = 'meter') {
   const unit = getUnit(unitId);
   const initialState = createKeypadState(getUnitFields(unit).map(() => '9'));
@@ -51,7 +51,7 @@ test.each([
   ['a fraction after decimals', '1.5', 'fraction'],
   ['a denominator of 0', '1/', '0'],
   ['a denominator of four digits', '1/128', '0'],
-])('refuses %s', (_, keySequence, key) => {
+])('rejects %s', (_, keySequence, key) => {
   expect(applyKey(applyKeySequence(keySequence), key, getUnit('meter'))).toBeNull();
 });
 
@@ -68,7 +68,7 @@ describe('in a compound unit', () => {
     expect(applyKeySequence(keySequence, 'foot-inch').fieldTexts).toEqual(expectedTexts);
   });
 
-  test('refuses a fraction of a second', () => {
+  test('rejects a fraction of a second', () => {
     const state = applyKeySequence('5→3', 'pace-per-kilometer');
 
     expect(applyKey(state, 'fraction', getUnit('pace-per-kilometer'))).toBeNull();

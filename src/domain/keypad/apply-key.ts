@@ -76,7 +76,7 @@ function startFraction(state: KeypadState): KeypadState | null {
   return nextState === null ? null : { ...nextState, isChoosingFraction: true };
 }
 
-/** Returns null when `key` is refused. */
+/** Returns null when `key` is rejected. */
 export function applyKey(
   state: KeypadState,
   key: KeypadKey,

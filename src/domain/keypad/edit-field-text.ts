@@ -1,4 +1,4 @@
-// Each function takes the unsigned text of one field, and returns null to refuse the key.
+// Each function takes the unsigned text of one field, and returns null to reject the key.
 import {
   dropZeroWholeNumber,
   MAX_INPUT_DECIMAL_COUNT,

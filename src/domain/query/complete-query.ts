@@ -14,7 +14,7 @@ const ENDING_PATTERNS = [/(?:[a-z]+[ -]){2}[a-z]*$/i, /[a-z]+[ /-][a-z]*$/i, /[a
 const MAX_ATTEMPT_COUNT = 4;
 
 /** Much cheaper than matching the completed query. */
-function canFollow(
+function canAppendPhrase(
   phrase: string,
   { source, ingredientId }: QueryMatch,
   regionCode: string,
@@ -41,7 +41,7 @@ function completeEnding(
   for (const phrase of phrases) {
     if (
       attemptCount < MAX_ATTEMPT_COUNT &&
-      (!matchBefore || canFollow(phrase, matchBefore, locale.regionCode))
+      (!matchBefore || canAppendPhrase(phrase, matchBefore, locale.regionCode))
     ) {
       attemptCount += 1;
       const matches = matchQuery(textBefore + phrase, locale);

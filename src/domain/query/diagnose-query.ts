@@ -59,7 +59,7 @@ function findCategoryError(
     : { reason: 'category-mismatch', fromCategoryId, toCategoryId };
 }
 
-/** Explains why `matchQuery` has no match for `query`. */
+/** Returns the reason why `matchQuery` has no match for `query`. */
 export function diagnoseQuery(query: string, locale: QueryLocale): QueryError {
   const normalizedQuery = normalizeQuery(query);
   const { text, ingredientText } = normalizedQuery;

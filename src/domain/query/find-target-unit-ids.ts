@@ -21,7 +21,7 @@ const SYSTEM_KEYS = ['metric', 'uk', 'us'];
 export const TARGET_NAMES = [...TARGET_ALIASES.keys(), 'metric', 'imperial'];
 
 /** Listed after a target where they suit the size: 180 cm in feet, then in feet and inches. */
-const COMPANION_UNIT_IDS: Partial<Record<UnitId, readonly UnitId[]>> = {
+const RELATED_UNIT_IDS: Partial<Record<UnitId, readonly UnitId[]>> = {
   inch: ['fractional-inch'],
   foot: ['foot-inch', 'foot-fractional-inch'],
   stone: ['stone-pound'],
@@ -77,9 +77,9 @@ export function findTargetUnitIds(
     ].filter((unitId) => isMetricUnit(unitId) === isMetricTarget);
   }
   return findNamedUnitIds(targetText, source, ingredientId, regionCode).flatMap((unitId) => {
-    const companionIds = (COMPANION_UNIT_IDS[unitId] ?? []).filter((companionId) =>
-      listCounterparts(source, ingredientId, regionCode).includes(companionId),
+    const relatedIds = (RELATED_UNIT_IDS[unitId] ?? []).filter((relatedId) =>
+      listCounterparts(source, ingredientId, regionCode).includes(relatedId),
     );
-    return [unitId, ...companionIds];
+    return [unitId, ...relatedIds];
   });
 }

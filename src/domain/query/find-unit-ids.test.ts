@@ -45,8 +45,11 @@ test.each([
   expect(findUnitIds(unitName, { regionCode })).toEqual(expectedUnitIds);
 });
 
-test('reads a contextual abbreviation only where its category is given', () => {
+test('ignores a contextual abbreviation without categoryIds', () => {
   expect(findUnitIds('m', UK)).toEqual(['meter']);
+});
+
+test('reads a contextual abbreviation whose category is in categoryIds', () => {
   expect(findUnitIds('m', { ...UK, categoryIds: ['time'] })).toEqual(['minute']);
 });
 

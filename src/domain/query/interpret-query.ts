@@ -25,7 +25,7 @@ function canBeUnfinished(query: string, { reason }: QueryError): boolean {
   );
 }
 
-/** Answers a query as it is being typed, or says why it has no answer. */
+/** Returns the matches of a `query` that may be incomplete, or the reason why it has none. */
 export function interpretQuery(query: string, locale: QueryLocale): QueryInterpretation {
   const matches = matchQuery(query, locale);
   if (matches.length > 0) {

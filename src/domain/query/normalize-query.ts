@@ -13,7 +13,7 @@ export type NormalizedQuery = {
   isTargetFirst: boolean;
 };
 
-const FILLER_PATTERN =
+const STOP_WORD_PATTERN =
   /\b(?:how(?: (?:many?|much?|long|far|tall|high|heavy|hot|cold|fast|big))?|what(?:'?s)?|convert(?:er|ed)?|conversion|from|please|about|around|roughly|approx(?:imately)?|there|do(?:es)?|weighs?)\b\.?|[?!≈~•]|\.$/gi;
 /** Words in a recipe that leave the weight as it is, unlike "sifted" or "heaped". */
 const PREPARATION_PATTERN =
@@ -27,15 +27,15 @@ const TRAILING_NUMBER_PATTERN = /^(?!an? )(\D+)(?<!\b(?:in|is|to|are)) (-?\d[\d.
 
 export function normalizeQuery(query: string): NormalizedQuery {
   const plainQuery = normalizeCharacters(query);
-  const essentialText = plainQuery
+  const filteredText = plainQuery
     .replace(PARENTHESIZED_PATTERN, '$1')
     .replace(EQUIVALENT_PATTERN, ' ')
-    .replace(FILLER_PATTERN, ' ')
+    .replace(STOP_WORD_PATTERN, ' ')
     .replace(PREPARATION_PATTERN, ' ')
     .replace(ARROW_PATTERN, ' to ')
     .replace(/ +/g, ' ')
     .trim();
-  const { remainingText, ...ingredient } = extractIngredient(essentialText);
+  const { remainingText, ...ingredient } = extractIngredient(filteredText);
   return {
     text: replaceNumberWords(remainingText).replace(TRAILING_NUMBER_PATTERN, '$2 $1'),
     ...ingredient,

@@ -44,19 +44,22 @@ function isPossibleTarget(targetText: string): boolean {
   return !QUANTITY_START_PATTERN.test(targetText) && isTargetName(targetText);
 }
 
-/** Each way to cut `queryWords` in two around `connectorLength` connecting words. */
-function listCuts(queryWords: readonly string[], connectorLength: number): [string, string][] {
-  const cuts: [string, string][] = [];
+/** Each way to split `queryWords` in two around `connectorLength` connecting words. */
+function listPartitions(
+  queryWords: readonly string[],
+  connectorLength: number,
+): [string, string][] {
+  const partitions: [string, string][] = [];
   for (let index = 1; index < queryWords.length; index += 1) {
     const endIndex = index + connectorLength;
     if (
       endIndex <= queryWords.length &&
       queryWords.slice(index, endIndex).every(isConnectingWord)
     ) {
-      cuts.push([queryWords.slice(0, index).join(' '), queryWords.slice(endIndex).join(' ')]);
+      partitions.push([queryWords.slice(0, index).join(' '), queryWords.slice(endIndex).join(' ')]);
     }
   }
-  return cuts;
+  return partitions;
 }
 
 /**
@@ -71,7 +74,7 @@ export function splitQuery({ text, isTargetFirst }: NormalizedQuery): QuerySplit
   if (queryWords.length > MAX_WORD_COUNT) {
     return [];
   }
-  const splits = CONNECTOR_LENGTHS.flatMap((length) => listCuts(queryWords, length))
+  const splits = CONNECTOR_LENGTHS.flatMap((length) => listPartitions(queryWords, length))
     .map(([leftText, rightText]) =>
       QUANTITY_START_PATTERN.test(rightText) || (isTargetFirst && rightText !== '')
         ? { sourceText: rightText, targetText: leftText }

@@ -11,8 +11,8 @@ export function changeTrackerType(draft: Tracker, type: TrackerType, regionCode:
     return draft;
   }
   const tracker = createTracker({ ...draft, type, regionCode });
-  const hasOwnName = draft.name !== '' && draft.name !== getDefaultTrackerName(draft.type);
-  return hasOwnName ? { ...tracker, name: draft.name } : tracker;
+  const hasCustomName = draft.name !== '' && draft.name !== getDefaultTrackerName(draft.type);
+  return hasCustomName ? { ...tracker, name: draft.name } : tracker;
 }
 
 /** For a custom tracker that is not saved yet. A `categoryId` of null is a plain number. */

@@ -28,7 +28,7 @@ test.each([
   ['falls towards the goal', buildProjection(80, -0.25), 20],
   ['rises towards the goal', buildProjection(70, 0.5), 10],
   ['starts 5 days ago', buildProjection(80, -0.25, TODAY - 5), 15],
-  ['heads away from the goal', buildProjection(80, 0.25), null],
+  ['diverges from the goal', buildProjection(80, 0.25), null],
   ['is flat', buildProjection(70, 0), null],
   ['starts at the goal', buildProjection(75, -0.25), null],
 ])(

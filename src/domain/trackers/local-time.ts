@@ -19,7 +19,7 @@ export function createReadingTime(date: Date): ReadingTime {
   };
 }
 
-/** The calendar day at the place where the reading was taken. */
+/** The calendar day at the reading's `utcOffsetMinutes`. */
 export function getReadingDay({ takenAt, utcOffsetMinutes }: ReadingTime): number {
   return Math.floor(getFractionalDay(Date.parse(takenAt), utcOffsetMinutes));
 }
@@ -29,7 +29,7 @@ export function getLocalDay(date: Date): number {
   return getReadingDay(createReadingTime(date));
 }
 
-/** A date whose UTC fields are the wall clock at the place where the reading was taken. */
+/** A date whose UTC fields are the wall clock at the reading's `utcOffsetMinutes`. */
 export function getWallClock({ takenAt, utcOffsetMinutes }: ReadingTime): Date {
   return new Date(Date.parse(takenAt) + utcOffsetMinutes * MINUTE_MS);
 }

@@ -3,7 +3,7 @@ import type { DateOptions } from './format-date';
 import type { Reading } from './reading';
 import type { Tracker } from './tracker';
 
-/** All that it takes to show a tracker. */
+/** A tracker with its readings and the options to format them. */
 export type TrackerDisplay = {
   tracker: Tracker;
   /** All of the tracker's readings, oldest first. */

@@ -36,7 +36,7 @@ test.each([
   [['0'], 'liter-per-100-kilometers', 'Enter a value above 0'],
   [['0', '0'], 'pace-per-kilometer', 'Enter a value above 0'],
   [['1000000000000000', '0'], 'stone-pound', 'That value is too large'],
-] as const)('refuses %j in %s with "%s"', (fieldTexts, unitId, errorMessage) => {
+] as const)('rejects %j in %s with "%s"', (fieldTexts, unitId, errorMessage) => {
   const result = parseValueInput(fieldTexts, buildTrackerInUnit(unitId), null);
 
   expect(result).toEqual({ valueBase: null, errorMessage });

@@ -51,8 +51,9 @@ function removeOffsetNoise(value: number, unit: DisplayUnit): number {
 function isScientificValue(value: number, unit: DisplayUnit): boolean {
   const magnitude = removeFloatingPointNoise(Math.abs(value));
   const isPlainDecimal = unit.compoundFields === undefined && unit.notation === undefined;
-  const isTiny = isPlainDecimal && magnitude > 0 && magnitude < SCIENTIFIC_BELOW_MAGNITUDE;
-  return isTiny || magnitude >= SCIENTIFIC_FROM_MAGNITUDE;
+  const isBelowDecimalRange =
+    isPlainDecimal && magnitude > 0 && magnitude < SCIENTIFIC_BELOW_MAGNITUDE;
+  return isBelowDecimalRange || magnitude >= SCIENTIFIC_FROM_MAGNITUDE;
 }
 
 function formatRoundedFieldTexts(

@@ -10,7 +10,7 @@ export type UnitLabel = {
 /** `size` is in the unit of the last field: the feet field of feet and inches has size 12. */
 export type UnitField = UnitLabel & { size: number };
 
-/** What it takes to show and type a value. A plain-number tracker has one without being a unit. */
+/** The properties that formatting and input need. A plain-number tracker has one without being a unit. */
 export type DisplayUnit = UnitLabel & {
   /** In the unit of the last field. */
   rulerStep: number;

@@ -35,10 +35,10 @@ test.each(REFERENCE_ROWS)('$id has its category, symbol, system and ruler step',
   });
 });
 
-test.each(UNITS.filter((unit) => unit.system === 'us'))('$id says US in its name', (unit) => {
+test.each(UNITS.filter((unit) => unit.system === 'us'))('$id has US in its name', (unit) => {
   expect(unit.name).toContain('US');
 });
 
-test.each(UNITS.filter((unit) => unit.id.includes('uk-')))('$id says UK in its name', (unit) => {
+test.each(UNITS.filter((unit) => unit.id.includes('uk-')))('$id has UK in its name', (unit) => {
   expect(unit.name).toContain('UK');
 });

@@ -18,10 +18,10 @@ void SplashScreen.preventAutoHideAsync();
 
 /** Holds the splash screen until the fonts and the stored data are loaded. */
 export function AppLoader({ children, renderFailure }: AppLoaderProps): ReactNode {
-  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  const [hasLoadedFonts, fontError] = useFonts(FONT_SOURCES);
   const { loadOutcome, loadData } = usePersistence();
   // After a font error the app is still usable, in the system font.
-  const isReady = (areFontsLoaded || fontError !== null) && loadOutcome !== null;
+  const isReady = (hasLoadedFonts || fontError !== null) && loadOutcome !== null;
 
   useEffect(() => {
     if (isReady) {

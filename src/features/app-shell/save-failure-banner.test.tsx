@@ -6,7 +6,7 @@ import { buildState } from '@testing/builders';
 import { pressButton, pressControl } from '@testing/press-control';
 import { readStoredState, renderAppWithState } from '@testing/stored-state';
 
-async function failSave() {
+async function renderAfterFailedSave() {
   const services = await renderAppWithState(buildState(), { initialUrl: '/settings' });
   services.storage.writeError = new Error('database or disk is full');
   await pressControl('radio', 'Dark');
@@ -18,13 +18,13 @@ function queryBanner() {
 }
 
 test('shows after a failed save', async () => {
-  await failSave();
+  await renderAfterFailedSave();
 
   expect(queryBanner()).toBeVisible();
 });
 
 test('shows inside a modal', async () => {
-  await failSave();
+  await renderAfterFailedSave();
 
   await pressButton('Import a backup');
 
@@ -35,8 +35,8 @@ test.each([
   ['pressing Retry', () => pressButton('Retry')],
   ['returning to the app', () => changeAppState('active')],
   ['waiting', () => advanceTime(5000)],
-])('goes away once %s has saved the change', async (_, retrySave) => {
-  const services = await failSave();
+])('is hidden once %s has saved the change', async (_, retrySave) => {
+  const services = await renderAfterFailedSave();
   services.storage.writeError = null;
 
   await retrySave();

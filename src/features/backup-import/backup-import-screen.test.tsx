@@ -53,7 +53,7 @@ test('adds a backup to the existing data', async () => {
 test.each([
   ['Backup imported', null],
   ['Imported, but not saved yet', new Error('disk is full')],
-])('says "%s" when writeError is %p', async (expectedMessage, writeError) => {
+])('shows "%s" when writeError is %p', async (expectedMessage, writeError) => {
   const services = await openFile();
   services.storage.writeError = writeError;
 
@@ -91,7 +91,7 @@ test.each([
   expect(await readStoredState(services)).toEqual(expectedState);
 });
 
-test.each(['Undo', 'Undo import'])('"%s" brings back replaced data', async (buttonName) => {
+test.each(['Undo', 'Undo import'])('"%s" restores replaced data', async (buttonName) => {
   const services = await openFile();
   await pressButton('Replace everything');
 

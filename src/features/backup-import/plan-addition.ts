@@ -7,13 +7,13 @@ import type { PersistedState } from '@/domain/persisted-state';
 type AdditionPlan = {
   title: string;
   message: string;
-  /** Null if there is nothing to add, or adding is refused. */
+  /** Null if there is nothing to add, or adding is rejected. */
   nextState: PersistedState | null;
   /** True if adding and replacing give the same result. */
   isRestore: boolean;
 };
 
-/** What adding `backup` to `state` would do, in the user's words. */
+/** Returns the result of adding `backup` to `state`, with its user-facing description. */
 export function planAddition(
   state: PersistedState,
   backup: PersistedState,

@@ -22,7 +22,7 @@ export function useBackupImport(): BackupImport {
   const { runTask } = useExclusiveTask();
   const playHaptic = useHaptics();
   const undoImport = useImportUndo(showToast);
-  // The sheet takes taps while it closes, and a second import would replace the state to undo to.
+  // The sheet receives taps while it closes, and a second import would replace the state to undo to.
   const hasImported = useRef(false);
 
   async function applyImport(importedState: PersistedState): Promise<void> {

@@ -18,7 +18,7 @@ test('confirms a copy with a toast', async () => {
   expect(screen.getByText('Copied')).toBeOnTheScreen();
 });
 
-test('says so when a copy fails', async () => {
+test('shows an error when a copy fails', async () => {
   const services = await renderConverter();
   services.clipboard.writeText.mockRejectedValueOnce(new Error('Clipboard unavailable'));
 

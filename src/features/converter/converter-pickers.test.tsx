@@ -33,7 +33,7 @@ test('filters the units by search', async () => {
   expect(getOptionLabels()).toEqual(['Degrees Fahrenheit']);
 });
 
-test('says when a search has no match', async () => {
+test('shows the empty state when a search has no match', async () => {
   await openUnitPicker();
 
   fireEvent.changeText(screen.getByLabelText('Search units'), 'furlong');

@@ -22,8 +22,8 @@ test('snaps to a multiple of its step', async () => {
 });
 
 test.each([
-  ['coasts after a flick', -960, '22.3 kilograms'],
-  ['does not coast after a slow release', -200, '20.3 kilograms'],
+  ['keeps moving after a fling', -960, '22.3 kilograms'],
+  ['stops after a slow release', -200, '20.3 kilograms'],
 ])('%s', async (_, velocityX, expectedText) => {
   await renderConverter({ value: 20 });
 
@@ -33,7 +33,7 @@ test.each([
   expect(getRulerValueText()).toBe(expectedText);
 });
 
-test('stops coasting when a key is pressed', async () => {
+test('cancels a fling when a key is pressed', async () => {
   await renderConverter({ value: 20 });
   await dragRuler(RULER_LABEL, 3, { velocityX: -3000 });
 
@@ -88,7 +88,8 @@ test('moves with no tick when haptics are off', async () => {
 
   await dragRuler(RULER_LABEL, 3);
 
-  expect([getRulerValueText(), services.haptics.playedEffects]).toEqual(['20.3 kilograms', []]);
+  expect(getRulerValueText()).toBe('20.3 kilograms');
+  expect(services.haptics.playedEffects).toEqual([]);
 });
 
 test("moves one step on a screen reader's increment", async () => {

@@ -20,15 +20,15 @@ const SAFE_HEIGHTS = [490, 536, 763];
 export function useConverterLayout(): ConverterLayout {
   const safeHeight = useWindowDimensions().height - useSafeAreaInsets().top - useBottomInset();
 
-  function scaleWithHeight(...sizes: [number, number, number]): number {
+  function interpolateSize(...sizes: [number, number, number]): number {
     return Math.floor(interpolate(safeHeight, SAFE_HEIGHTS, sizes, 'clamp'));
   }
 
   return {
-    keyHeight: scaleWithHeight(MIN_TOUCH_SIZE, MIN_TOUCH_SIZE, 66),
-    valueFontSize: scaleWithHeight(28, 38, 56),
-    sectionGap: scaleWithHeight(4, 8, 18),
-    panelPadding: scaleWithHeight(0, 5, 12),
-    swapDiameter: scaleWithHeight(28, 32, 42),
+    keyHeight: interpolateSize(MIN_TOUCH_SIZE, MIN_TOUCH_SIZE, 66),
+    valueFontSize: interpolateSize(28, 38, 56),
+    sectionGap: interpolateSize(4, 8, 18),
+    panelPadding: interpolateSize(0, 5, 12),
+    swapDiameter: interpolateSize(28, 32, 42),
   };
 }

@@ -82,7 +82,7 @@ describe('a new dashboard', () => {
     expect(screen.queryByLabelText('Name')).toBeNull();
   });
 
-  test('refuses a template that needs a 101st tracker', async () => {
+  test('rejects a template that needs a 101st tracker', async () => {
     await renderNewDashboard(buildState({ trackers: buildNumberedTrackers(100) }));
 
     await pressButton('Fitness');

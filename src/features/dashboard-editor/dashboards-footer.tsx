@@ -13,7 +13,7 @@ import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/theme/text-styles';
 
 type DashboardsFooterProps = { dashboardCount: number; isEditing: boolean };
 
-/** That of the button, so that the list does not move when editing starts. */
+/** The height of the button, so that the list does not move when editing starts. */
 const MIN_HINT_HEIGHT = 52;
 
 function getEditingHint(dashboardCount: number): string {

@@ -23,7 +23,7 @@ const GAP = 4;
 const PREVIEW_HEIGHT = 164;
 const ILLUSTRATION_SIZE = 38;
 
-function renderPicture(card: TemplateCard, color: CategoryId): ReactNode {
+function renderIllustration(card: TemplateCard, color: CategoryId): ReactNode {
   if (card.size !== 'large') {
     return isTemplateTrackerCard(card) && <Icon icon={ChartLine} size={13} color={color} />;
   }
@@ -34,7 +34,7 @@ function renderPicture(card: TemplateCard, color: CategoryId): ReactNode {
   );
 }
 
-/** A miniature of the dashboard that `template` makes. As a picture, it ignores the text size. */
+/** A miniature of the dashboard that `template` makes. It ignores the font scale. */
 export const TemplatePreview = memo(function TemplatePreview({
   template,
 }: {
@@ -58,7 +58,7 @@ export const TemplatePreview = memo(function TemplatePreview({
               { backgroundColor },
             ]}
           >
-            {renderPicture(card, color)}
+            {renderIllustration(card, color)}
             <Text variant="control" color={color} allowFontScaling={false} style={styles.label}>
               {label}
             </Text>

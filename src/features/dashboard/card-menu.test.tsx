@@ -47,7 +47,7 @@ test('Duplicate on a full dashboard names the limit', async () => {
   expect(screen.getByText(/A dashboard holds up to 40 cards/)).toBeOnTheScreen();
 });
 
-test('Remove takes the card off the dashboard', async () => {
+test('Remove deletes the card', async () => {
   await renderAppWithState(STATE);
 
   await chooseCardMenuItem('Card 2', 'Remove');
@@ -55,7 +55,7 @@ test('Remove takes the card off the dashboard', async () => {
   expect(getCardTitles()).toEqual(['Card 1', 'Card 3']);
 });
 
-test('Undo puts a removed card back at its position', async () => {
+test('Undo restores a removed card at its index', async () => {
   await renderAppWithState(STATE);
   await chooseCardMenuItem('Card 2', 'Remove');
 

@@ -31,7 +31,7 @@ function useCardHeading(card: Card): { name: string; color: ColorName } | undefi
 export function CardMenu({ card, onClose }: CardMenuProps): ReactElement | null {
   const dispatch = useAppDispatch();
   const heading = useCardHeading(card);
-  const { openEditor, addDuplicate, removeWithUndo } = useCardCommands(card);
+  const { openEditor, addDuplicate, removeCardWithUndo } = useCardCommands(card);
   if (heading === undefined) {
     return null;
   }
@@ -53,7 +53,7 @@ export function CardMenu({ card, onClose }: CardMenuProps): ReactElement | null 
               icon={Trash}
               title="Remove"
               variant="danger"
-              onPress={() => closeSheet(removeWithUndo)}
+              onPress={() => closeSheet(removeCardWithUndo)}
             />
           </ListSection>
         </ScreenScrollView>

@@ -9,10 +9,10 @@ import { useAppStore } from '@/store/store-hooks';
 type CardCommands = {
   openEditor: () => void;
   addDuplicate: () => void;
-  removeWithUndo: () => Promise<void>;
+  removeCardWithUndo: () => Promise<void>;
 };
 
-const MISSING_OWNER_MESSAGE = 'The card cannot come back: its dashboard or tracker was deleted.';
+const MISSING_PARENT_MESSAGE = 'The card cannot come back: its dashboard or tracker was deleted.';
 
 export function useCardCommands(card: Card): CardCommands {
   const { dispatch, getState } = useAppStore();
@@ -21,7 +21,7 @@ export function useCardCommands(card: Card): CardCommands {
   function restoreCard(): void {
     if (!dispatch(insertCardIfValid(card))) {
       const isFull = !selectCanAddCard(getState(), card.dashboardId);
-      showToast({ message: isFull ? CARD_LIMIT_MESSAGE : MISSING_OWNER_MESSAGE, isError: true });
+      showToast({ message: isFull ? CARD_LIMIT_MESSAGE : MISSING_PARENT_MESSAGE, isError: true });
     }
   }
 
@@ -38,7 +38,7 @@ export function useCardCommands(card: Card): CardCommands {
         showToast({ message: CARD_LIMIT_MESSAGE, isError: true });
       }
     },
-    async removeWithUndo() {
+    async removeCardWithUndo() {
       dispatch(removeCard({ cardId: card.id }));
       const isSaved = await dispatch(flushPendingWrites());
       showToast({

@@ -7,7 +7,7 @@ import { MAX_INPUT_DECIMAL_COUNT } from '@/domain/units/field-texts';
 
 export type ErrorDescription = { title: string; message: string };
 
-/** Returns null for a query that has only just begun, where suggestions say enough. */
+/** Returns null for "missing-unit", which shows only suggestions. */
 export function describeQueryError(
   error: QueryError,
   separators: Separators,

@@ -18,21 +18,21 @@ export function QueryResults({ query, onChangeQuery }: QueryResultsProps): React
     );
   }
   const [bestMatch, ...otherMatches] = interpretation.matches;
-  const otherMeanings = otherMatches.filter((match) => match.source !== bestMatch?.source);
-  const otherTargets = otherMatches.filter((match) => match.source === bestMatch?.source);
+  const otherSourceMatches = otherMatches.filter((match) => match.source !== bestMatch?.source);
+  const otherTargetMatches = otherMatches.filter((match) => match.source === bestMatch?.source);
   return (
     <>
       {bestMatch && <PrimaryResult match={bestMatch} assumedName={interpretation.assumedName} />}
-      {otherMeanings.length > 0 && (
+      {otherSourceMatches.length > 0 && (
         <ListSection title="Or did you mean">
-          {otherMeanings.map((match) => (
+          {otherSourceMatches.map((match) => (
             <ResultRow key={match.source.unitId} match={match} caption="source" />
           ))}
         </ListSection>
       )}
-      {otherTargets.length > 0 && (
+      {otherTargetMatches.length > 0 && (
         <ListSection title="In other units">
-          {otherTargets.map((match) => (
+          {otherTargetMatches.map((match) => (
             <ResultRow key={match.toUnitId} match={match} caption="target" />
           ))}
         </ListSection>

@@ -24,7 +24,7 @@ function enterQuery(query: string) {
 }
 
 describe('with an empty field', () => {
-  test('an example answers when it is pressed', async () => {
+  test('an example shows its result when it is pressed', async () => {
     await openQuickConvert();
 
     await pressButton(`5'11" in cm`);
@@ -73,7 +73,7 @@ describe('typing', () => {
     ).toBeOnTheScreen();
   });
 
-  test('says which name it assumed for an unfinished one', async () => {
+  test('shows the completion of a partial unit name', async () => {
     await openQuickConvert();
 
     enterQuery('80 kg to sto');
@@ -83,14 +83,14 @@ describe('typing', () => {
 
   test('announces only the result that typing paused on', async () => {
     await openQuickConvert();
-    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+    const announcementSpy = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
 
     enterQuery('5 m');
     await advanceTime(200);
     enterQuery('5 mi');
     await advanceTime(1000);
 
-    expect(announce.mock.calls).toEqual([['5 miles is 8.04672 kilometres']]);
+    expect(announcementSpy.mock.calls).toEqual([['5 miles is 8.04672 kilometres']]);
   });
 
   test('stops at 200 characters', async () => {

@@ -14,7 +14,7 @@ import { useNumberFormat } from '@/hooks/use-number-format';
 import { useAddAsCard } from './use-add-as-card';
 import { useOpenConverter } from './use-open-converter';
 
-type Result = {
+type MatchResult = {
   from: FormattedQuantity;
   to: FormattedQuantity;
   /** The typed quantity with its ingredient: "1 1/2 cups plain flour". */
@@ -28,7 +28,7 @@ type Result = {
 };
 
 /** The text and the actions of one result. */
-export function useResult(match: QueryMatch): Result {
+export function useResult(match: QueryMatch): MatchResult {
   const { source, toUnitId, ingredientId } = match;
   const { regionCode } = useLocale();
   const formatOptions = useNumberFormat();

@@ -24,7 +24,7 @@ function renderSavedReading(tracker = {}) {
 }
 
 describe('a new reading', () => {
-  test('is logged with "+", a nudge of the ruler and Save', async () => {
+  test('is added with "+", a drag of the ruler and Save', async () => {
     await renderTracker({ initialUrl: '/', readings: [READING] });
 
     await pressButton('Add reading to Weight');
@@ -54,7 +54,7 @@ describe('a new reading', () => {
   test.each([
     ['', 'Enter a value'],
     ['±5', 'The value can’t be negative'],
-  ])('with the keys "%s" is refused with "%s"', async (keySequence, errorMessage) => {
+  ])('with the keys "%s" is rejected with "%s"', async (keySequence, errorMessage) => {
     const services = await renderNewReading();
 
     pressKeys(keySequence);
@@ -64,7 +64,7 @@ describe('a new reading', () => {
     expect(await readStoredReadings(services)).toEqual([]);
   });
 
-  test('is refused with a time in the future', async () => {
+  test('is rejected with a time in the future', async () => {
     const services = await renderNewReading();
     pressKeys('80');
 
@@ -115,7 +115,7 @@ describe('a new reading', () => {
     expect(screen.getByLabelText('Note')).toHaveProp('maxLength', 280);
   });
 
-  test('is refused at once when 50,000 readings are stored', async () => {
+  test('is rejected at once when 50,000 readings are stored', async () => {
     const readings = Array.from({ length: 50_000 }, (_, index) => ({
       ...READING,
       id: `id-${index}`,
@@ -174,7 +174,7 @@ describe('a saved reading', () => {
     expect(await readStoredReadings(services)).toHaveLength(expectedCount);
   });
 
-  test('comes back unchanged with Undo', async () => {
+  test('is restored unchanged by Undo', async () => {
     const services = await renderSavedReading();
     await pressButton('Delete reading');
 
@@ -191,7 +191,7 @@ describe('a saved reading', () => {
 });
 
 describe('closing', () => {
-  test('asks nothing without edits', async () => {
+  test('requests no confirmation without edits', async () => {
     const { dialogs } = await renderSavedReading();
 
     await pressButton('Close');

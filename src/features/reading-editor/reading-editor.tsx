@@ -40,8 +40,8 @@ export function ReadingEditor({ display, reading }: ReadingEditorProps): ReactEl
   const { closeScreen } = useScreenNavigation();
   const [openPart, setOpenPart] = useState<ReadingTimePart | null>(null);
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
-  // Android's picker is a dialog. On iOS it takes the keypad's place.
-  const isKeypadShown = openPart === null || Platform.OS === 'android';
+  // Android's picker is a dialog. On iOS it replaces the keypad.
+  const isKeypadVisible = openPart === null || Platform.OS === 'android';
 
   function changeOpenPart(part: ReadingTimePart | null): void {
     Keyboard.dismiss();
@@ -67,7 +67,7 @@ export function ReadingEditor({ display, reading }: ReadingEditorProps): ReactEl
         onSave={form.submitForm}
         keypad={
           <>
-            {isKeypadShown && (
+            {isKeypadVisible && (
               <ValueKeypad
                 input={form.input}
                 decimalSeparator={display.formatOptions.decimalSeparator}
@@ -90,7 +90,7 @@ export function ReadingEditor({ display, reading }: ReadingEditorProps): ReactEl
           display={display}
           caption={getCaption({ display, reading })}
           isCompact={isCompact}
-          isRulerShown={isKeypadShown || !isCompact}
+          isRulerVisible={isKeypadVisible || !isCompact}
           onFocus={() => changeOpenPart(null)}
         />
         <ListSection>

@@ -25,7 +25,7 @@ export function useReadingActions(hasUnsavedChanges: boolean): ReadingActions {
   const playHaptic = useHaptics();
   const allowClosing = useDiscardConfirmation(hasUnsavedChanges);
   // Set from the first press on, so that a double tap acts once.
-  const isBusy = useRef(false);
+  const isLocked = useRef(false);
 
   /** A failed write stays pending under the app's banner, so the editor closes either way. */
   async function commitChange(action: Action, toastContent: ToastContent): Promise<void> {
@@ -39,20 +39,20 @@ export function useReadingActions(hasUnsavedChanges: boolean): ReadingActions {
   }
 
   async function saveReading(reading: Reading, { isNew }: { isNew: boolean }): Promise<void> {
-    if (isBusy.current) {
+    if (isLocked.current) {
       return;
     }
-    isBusy.current = true;
+    isLocked.current = true;
     const { trackerId } = reading;
     const action = isNew ? addReadings({ trackerId, readings: [reading] }) : updateReading(reading);
     await commitChange(action, { message: 'Reading saved' });
   }
 
   async function requestDeletion(reading: Reading): Promise<void> {
-    if (isBusy.current) {
+    if (isLocked.current) {
       return;
     }
-    isBusy.current = true;
+    isLocked.current = true;
     const isConfirmed = await dialogs.requestConfirmation({
       title: 'Delete this reading?',
       message: 'It will be removed from the chart and the list.',
@@ -60,7 +60,7 @@ export function useReadingActions(hasUnsavedChanges: boolean): ReadingActions {
       cancelLabel: 'Cancel',
     });
     if (!isConfirmed) {
-      isBusy.current = false;
+      isLocked.current = false;
       return;
     }
     await commitChange(deleteReadings({ trackerId: reading.trackerId, readingIds: [reading.id] }), {

@@ -9,18 +9,18 @@ import { renderApp, restartApp } from '@testing/render-app';
 import { readStoredState } from '@testing/stored-state';
 
 const VALID_STATE = buildState({ trackers: [buildTracker()], readings: [buildReading()] });
-const DAMAGED_ENTRIES = createStorageEntries(
+const CORRUPT_ENTRIES = createStorageEntries(
   buildState({
     trackers: [buildTracker()],
-    readings: [buildReading(), buildReading({ id: 'damaged', valueBase: NaN })],
+    readings: [buildReading(), buildReading({ id: 'corrupt', valueBase: NaN })],
   }),
 );
 
-function renderWithEntries(entries = DAMAGED_ENTRIES) {
+function renderWithEntries(entries = CORRUPT_ENTRIES) {
   return renderApp({ services: createFakeServices({ storage: createFakeStorage(entries) }) });
 }
 
-test('names what is damaged', async () => {
+test('lists the corrupt records', async () => {
   await renderWithEntries();
 
   expect(screen.getByText(/^Units can’t open 1 reading\./)).toBeVisible();
@@ -61,7 +61,7 @@ test('opens the app when trying again succeeds', async () => {
   expect(screen.getByText('No cards yet')).toBeVisible();
 });
 
-test('says so when trying again fails', async () => {
+test('shows an error when trying again fails', async () => {
   await renderWithEntries();
 
   await pressButton('Try again');
@@ -69,7 +69,7 @@ test('says so when trying again fails', async () => {
   expect(screen.getByText('Still can’t open your data')).toBeOnTheScreen();
 });
 
-test('starts fresh after a confirmation', async () => {
+test('resets storage after a confirmation', async () => {
   const services = await renderWithEntries();
 
   await pressButton('Start fresh');
@@ -77,7 +77,7 @@ test('starts fresh after a confirmation', async () => {
   expect((await readStoredState(services)).trackers).toEqual([]);
 });
 
-test('does not start fresh without a confirmation', async () => {
+test('does not reset storage without a confirmation', async () => {
   const services = await renderWithEntries();
   services.dialogs.isConfirmed = false;
 
@@ -116,7 +116,7 @@ describe('in Settings after recovery', () => {
     await pressButton('Export raw data');
 
     const { entries } = JSON.parse(services.files.sharedFiles[0].text);
-    expect(Object.values(entries)).toEqual([DAMAGED_ENTRIES['tracker:tracker-1']]);
+    expect(Object.values(entries)).toEqual([CORRUPT_ENTRIES['tracker:tracker-1']]);
   });
 
   test('deletes only the archived value', async () => {

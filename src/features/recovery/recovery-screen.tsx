@@ -16,7 +16,7 @@ import type { LoadFailure } from '@/persistence/load-state';
 import { createRawDataFile } from '@/persistence/raw-data';
 import { useServices } from '@/services/use-services';
 
-import { describeDamage } from './describe-damage';
+import { describeCorruption } from './describe-corruption';
 import { RecoveryLayout } from './recovery-layout';
 import { useRecoveryActions } from './use-recovery-actions';
 
@@ -25,15 +25,15 @@ type RecoveryScreenProps = { failure: LoadFailure; loadData: () => Promise<boole
 export function RecoveryScreen({ failure, loadData }: RecoveryScreenProps): ReactElement {
   const { storage } = useServices();
   const locale = useLocale();
-  const { retryLoading, continueWithValidData, startFresh } = useRecoveryActions(loadData);
+  const { retryLoading, continueWithValidData, resetData } = useRecoveryActions(loadData);
   const rawDataExport = useFileExport('Raw data', () => createRawDataFile(storage), showToast);
 
   const retryButton = <Button label="Try again" onPress={retryLoading} />;
   const exportRows = (
     <ExportRows fileLabel="raw data" subtitle="Everything, exactly as stored" {...rawDataExport} />
   );
-  const startFreshRow = (
-    <ActionRow icon={Eraser} title="Start fresh" variant="danger" onPress={startFresh} />
+  const resetRow = (
+    <ActionRow icon={Eraser} title="Start fresh" variant="danger" onPress={resetData} />
   );
 
   if (failure.status === 'newer-version') {
@@ -57,18 +57,18 @@ export function RecoveryScreen({ failure, loadData }: RecoveryScreenProps): Reac
       >
         <ListSection>
           {exportRows}
-          {startFreshRow}
+          {resetRow}
         </ListSection>
       </RecoveryLayout>
     );
   }
 
-  const damageText = describeDamage([...failure.issuesByKey.values()].flat(), locale);
+  const corruptionText = describeCorruption([...failure.issuesByKey.values()].flat(), locale);
   return (
     <RecoveryLayout
       isCompact
       title="Some data is damaged"
-      message={`Units can’t open ${damageText}. You can continue with the rest; the damaged data is set aside.`}
+      message={`Units can’t open ${corruptionText}. You can continue with the rest; the damaged data is set aside.`}
       primaryButton={<Button label="Continue" onPress={() => continueWithValidData(failure)} />}
     >
       <ListSection title="Still intact">
@@ -77,7 +77,7 @@ export function RecoveryScreen({ failure, loadData }: RecoveryScreenProps): Reac
       <ListSection>
         {exportRows}
         <ActionRow icon={RotateCw} title="Try again" onPress={retryLoading} />
-        {startFreshRow}
+        {resetRow}
       </ListSection>
     </RecoveryLayout>
   );

@@ -1,13 +1,13 @@
 import { hideToast, showToast } from '@/components/toast/show-toast';
 import { useExclusiveTask } from '@/hooks/use-exclusive-task';
-import type { StorageDamage } from '@/persistence/load-state';
+import type { StorageCorruption } from '@/persistence/load-state';
 import { keepValidData, resetStorage } from '@/persistence/recover-storage';
 import { useServices } from '@/services/use-services';
 
 type RecoveryActions = {
   retryLoading: () => Promise<void>;
-  continueWithValidData: (damage: StorageDamage) => Promise<void>;
-  startFresh: () => Promise<void>;
+  continueWithValidData: (corruption: StorageCorruption) => Promise<void>;
+  resetData: () => Promise<void>;
 };
 
 export function useRecoveryActions(loadData: () => Promise<boolean>): RecoveryActions {
@@ -43,8 +43,8 @@ export function useRecoveryActions(loadData: () => Promise<boolean>): RecoveryAc
 
   return {
     retryLoading: () => runTask(reloadData),
-    continueWithValidData: (damage) =>
-      runTask(() => keepValidData(storage, damage).then(reloadData, showWriteFailure)),
-    startFresh: () => runTask(confirmReset),
+    continueWithValidData: (corruption) =>
+      runTask(() => keepValidData(storage, corruption).then(reloadData, showWriteFailure)),
+    resetData: () => runTask(confirmReset),
   };
 }

@@ -7,7 +7,7 @@ import { readStoredState, renderAppWithState } from '@testing/stored-state';
 const STATE = buildState({ trackers: [buildTracker()], readings: [buildReading()] });
 const OPTIONS = { initialUrl: '/settings/trackers' };
 
-test('says when there are no trackers', async () => {
+test('shows the empty state when there are no trackers', async () => {
   await renderAppWithState(buildState(), OPTIONS);
 
   expect(screen.getByRole('heading', { name: 'No trackers yet' })).toBeVisible();

@@ -24,7 +24,7 @@ type SelectedReadingProps = {
 
 const VALUE_WIDTH_RATIO = 0.3;
 
-/** The reading under the finger on the chart. Pressing it opens the reading with its full note. */
+/** The reading that is selected on the chart. Pressing it opens the reading with its full note. */
 export function SelectedReading({
   reading,
   display,

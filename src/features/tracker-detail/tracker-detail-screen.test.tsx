@@ -12,7 +12,7 @@ import { generateReadings } from '../../../dev/demo-data/generate-readings';
 
 const readings = buildReadings({ '2026-12-30': 81, '2027-01-04': 80.5, '2027-01-09': 80 });
 
-test('invites the first reading', async () => {
+test('shows the empty state when there are no readings', async () => {
   await renderTracker();
 
   expect(screen.getByText('No readings yet — add your first')).toBeOnTheScreen();
@@ -90,13 +90,13 @@ describe('projection', () => {
 });
 
 describe('goal', () => {
-  test('gives a rough time while the projection heads for it', async () => {
+  test('shows an estimated time while the projection approaches it', async () => {
     await renderTracker({ readings, tracker: { goalValueBase: 78.5, isProjectionEnabled: true } });
 
     expect(screen.getByText('Goal in about 2 weeks')).toBeOnTheScreen();
   });
 
-  test('gives no time while the projection is off', async () => {
+  test('shows no estimated time while the projection is off', async () => {
     await renderTracker({ readings, tracker: { goalValueBase: 78.5 } });
 
     expect(screen.queryByText(/Goal in/)).toBeNull();

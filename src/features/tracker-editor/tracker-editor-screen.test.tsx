@@ -28,7 +28,7 @@ test('saves the unit label of a plain number', async () => {
   expect((await readStoredState(services)).trackers).toMatchObject([{ unitLabel: 'steps' }]);
 });
 
-test('refuses a blank name', async () => {
+test('rejects a blank name', async () => {
   await renderTracker({ initialUrl });
 
   fireEvent.changeText(screen.getByLabelText('Name'), '  ');

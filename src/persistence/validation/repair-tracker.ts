@@ -16,7 +16,7 @@ function parseValidTracker(input: unknown): Tracker | null {
 }
 
 /**
- * Gives each invalid field its default, so that a damaged name or color costs no reading. Returns
+ * Gives each invalid field its default, so that a corrupt name or color loses no reading. Returns
  * null if the id or the unit is invalid, since the readings then have no meaning.
  */
 export function repairTracker(input: unknown): Tracker | null {

@@ -20,7 +20,7 @@ function buildCellsPath(bitValue: 0 | 1): string {
 }
 
 export const PUNCHED_CARD: Drawing = [
-  { paint: 'wash', path: 'M12 15h46a2 2 0 0 1 2 2v30a2 2 0 0 1-2 2H6a2 2 0 0 1-2-2V23z' },
+  { paint: 'tintShape', path: 'M12 15h46a2 2 0 0 1 2 2v30a2 2 0 0 1-2 2H6a2 2 0 0 1-2-2V23z' },
   { paint: 'colorFill', fillOpacity: 0.45, path: buildCellsPath(0) },
-  { paint: 'brass', strokeWidth: 0.8, path: buildCellsPath(1) },
+  { paint: 'accentShape', strokeWidth: 0.8, path: buildCellsPath(1) },
 ];

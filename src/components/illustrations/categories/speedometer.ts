@@ -3,9 +3,9 @@ import { buildCirclePath } from '../shape-paths';
 import { buildDialPath } from '../tick-paths';
 
 export const SPEEDOMETER: Drawing = [
-  { paint: 'wash', path: 'M8 50a27 27 0 1 1 48 0z' },
+  { paint: 'tintShape', path: 'M8 50a27 27 0 1 1 48 0z' },
   {
-    paint: 'detail',
+    paint: 'thinOutline',
     path: buildDialPath({
       x: 32,
       y: 38,
@@ -17,5 +17,5 @@ export const SPEEDOMETER: Drawing = [
     }),
   },
   { paint: 'colorLine', path: 'M32 38l12-12' },
-  { paint: 'brass', path: buildCirclePath(32, 38, 4) },
+  { paint: 'accentShape', path: buildCirclePath(32, 38, 4) },
 ];

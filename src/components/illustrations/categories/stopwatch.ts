@@ -3,9 +3,9 @@ import { buildCirclePath } from '../shape-paths';
 import { buildDialPath } from '../tick-paths';
 
 export const STOPWATCH: Drawing = [
-  { paint: 'wash', path: buildCirclePath(32, 37, 23) },
+  { paint: 'tintShape', path: buildCirclePath(32, 37, 23) },
   {
-    paint: 'detail',
+    paint: 'thinOutline',
     path: buildDialPath({
       x: 32,
       y: 37,
@@ -18,7 +18,7 @@ export const STOPWATCH: Drawing = [
   },
   { paint: 'colorLine', path: 'M32 37l8-11' },
   {
-    paint: 'brass',
+    paint: 'accentShape',
     path: 'M27 3h10v5h-3v5h-4V8h-3zM48 14l5 5-3 3-5-5z' + buildCirclePath(32, 37, 3),
   },
 ];

@@ -3,13 +3,13 @@ import { buildRectPath } from '../shape-paths';
 import { buildTickColumnPath } from '../tick-paths';
 
 export const STADIOMETER: Drawing = [
-  { paint: 'wash', path: 'M35 55V5a2 2 0 0 1 2-2h10a2 2 0 0 1 2 2v50z' },
+  { paint: 'tintShape', path: 'M35 55V5a2 2 0 0 1 2-2h10a2 2 0 0 1 2 2v50z' },
   {
-    paint: 'detail',
+    paint: 'thinOutline',
     path: buildTickColumnPath({ x: 35, y: 23, spacing: 4, tickCount: 8, tickLengths: [7, 3.5] }),
   },
   {
-    paint: 'brass',
+    paint: 'accentShape',
     path:
       'M13 15h13l7-6h18v10H13z' + buildRectPath({ x: 9, y: 55, width: 46, height: 5, radius: 1 }),
   },

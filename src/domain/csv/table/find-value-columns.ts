@@ -25,11 +25,13 @@ function listMatchers({
   trackerType,
   trackerName = '',
 }: CsvTarget): ((column: Column) => boolean)[] {
-  const ownName = normalizeHeaderName(trackerName);
+  const normalizedTrackerName = normalizeHeaderName(trackerName);
   const secondaryNames = SECONDARY_MEASUREMENT_NAMES[trackerType];
   return [
     ({ name, isDerived }) =>
-      name !== '' && name === ownName && isDerived === isDerivedHeader(ownName),
+      name !== '' &&
+      name === normalizedTrackerName &&
+      isDerived === isDerivedHeader(normalizedTrackerName),
     ({ name, isDerived }) => !isDerived && MEASUREMENT_NAMES[trackerType].has(name),
     ({ name }) => trackerType === 'run-time' && AMBIGUOUS_TIME_NAMES.has(name),
     ({ name, isDerived }) => !isDerived && secondaryNames?.has(name) === true,

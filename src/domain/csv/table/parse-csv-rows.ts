@@ -10,7 +10,7 @@ type CsvRowsResult =
   | { status: 'ok'; delimiter: string; rows: CsvRow[] }
   | { status: 'unclosed-quote'; lineNumber: number };
 
-/** The first wins a tie: a comma can be part of a number or a date. */
+/** In order of precedence on equal scores: a comma can be part of a number or a date. */
 const DELIMITERS = ['\t', ';', ','];
 const DELIMITER_SAMPLE_LENGTH = 8000;
 const DATED_ROW_SCORE = 10;
@@ -56,7 +56,7 @@ export function parseCsvRows(csvText: string): CsvRowsResult {
   for (const [rowIndex, cells] of data.entries()) {
     const rowText = cells.join('');
     const lineCount = rowText.split('\n').length;
-    // A stray quote merges the following lines into one cell, which would hide their readings.
+    // An unmatched quote merges the following lines into one cell, which would hide their readings.
     if (lineCount > 1 && malformedRowIndexes.has(rowIndex)) {
       return { status: 'unclosed-quote', lineNumber };
     }

@@ -13,7 +13,7 @@ export function findAmbiguousSeparator(valueText: string): DecimalSeparator | nu
   return separator === '.' || separator === ',' ? separator : null;
 }
 
-function findProvenSeparator(valueText: string): string | null {
+function findUnambiguousSeparator(valueText: string): string | null {
   const separator = DECIMAL_SEPARATOR_PATTERN.exec(valueText)?.[1];
   if (separator === undefined || findAmbiguousSeparator(valueText) !== null) {
     return null;
@@ -22,7 +22,7 @@ function findProvenSeparator(valueText: string): string | null {
 }
 
 /**
- * Returns the decimal separator that `valueTexts` prove. Without proof, `ambiguousSeparator` is
+ * Returns the decimal separator that `valueTexts` determine. Otherwise `ambiguousSeparator` is
  * accepted if it is the conventional one for `delimiter`.
  */
 export function detectDecimalSeparator(
@@ -30,9 +30,9 @@ export function detectDecimalSeparator(
   ambiguousSeparator: DecimalSeparator | null,
   delimiter: string,
 ): DecimalSeparator | null {
-  const provenSeparators = new Set(valueTexts.map(findProvenSeparator));
-  if (provenSeparators.has('.') !== provenSeparators.has(',')) {
-    return provenSeparators.has('.') ? '.' : ',';
+  const unambiguousSeparators = new Set(valueTexts.map(findUnambiguousSeparator));
+  if (unambiguousSeparators.has('.') !== unambiguousSeparators.has(',')) {
+    return unambiguousSeparators.has('.') ? '.' : ',';
   }
   return CONVENTIONAL_SEPARATORS[delimiter] === ambiguousSeparator ? ambiguousSeparator : null;
 }

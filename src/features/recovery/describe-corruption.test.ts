@@ -1,6 +1,6 @@
 import { AUTO_FORMAT } from '@testing/format-options';
 
-import { describeDamage } from './describe-damage';
+import { describeCorruption } from './describe-corruption';
 
 test.each([
   ['2 readings', ['reading', 'reading'], 'invalid'],
@@ -16,5 +16,5 @@ test.each([
 ])('says "%s"', (expectedText, recordKinds, cause) => {
   const issues = recordKinds.map((recordKind) => ({ recordKind, cause }));
 
-  expect(describeDamage(issues, AUTO_FORMAT).replaceAll('\u00A0', ' ')).toBe(expectedText);
+  expect(describeCorruption(issues, AUTO_FORMAT).replaceAll('\u00A0', ' ')).toBe(expectedText);
 });

@@ -5,12 +5,12 @@ import type { Separators } from '@/domain/numbers/format-options';
 import type { ValidationIssue } from '@/persistence/validation/validation-issue';
 
 function describeTrackers(issues: readonly ValidationIssue[], separators: Separators): string {
-  const lostCount = issues.filter(({ cause }) => cause === 'unreadable').length;
-  if (lostCount === 0) {
+  const unreadableCount = issues.filter(({ cause }) => cause === 'unreadable').length;
+  if (unreadableCount === 0) {
     return 'some tracker settings';
   }
-  const countText = formatCount(lostCount, 'tracker', separators);
-  return `${countText} with ${lostCount === 1 ? 'its' : 'their'} readings`;
+  const countText = formatCount(unreadableCount, 'tracker', separators);
+  return `${countText} with ${unreadableCount === 1 ? 'its' : 'their'} readings`;
 }
 
 function describeRecords(
@@ -30,7 +30,10 @@ function describeRecords(
 }
 
 /** Names what is lost: "1 reading", or "2 cards and 1 tracker with its readings". */
-export function describeDamage(issues: readonly ValidationIssue[], separators: Separators): string {
+export function describeCorruption(
+  issues: readonly ValidationIssue[],
+  separators: Separators,
+): string {
   const phrases = (['settings', ...RECORD_KINDS] as const).flatMap((kind) => {
     const kindIssues = issues.filter(({ recordKind }) => recordKind === kind);
     return kindIssues.length === 0 ? [] : describeRecords(kind, kindIssues, separators);
