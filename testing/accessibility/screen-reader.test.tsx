@@ -5,8 +5,9 @@ import { advanceTime } from '../advance-time';
 import { recordAnnouncements } from '../announcements';
 import { buildConverterCard, buildState } from '../builders';
 import { renderConverter } from '../converter-actions';
-import { chooseCardMenuItem, pressButton } from '../dashboard-screen';
+import { chooseCardMenuItem } from '../dashboard-screen';
 import { describeOnPlatform } from '../describe-on-platform';
+import { pressButton } from '../press-control';
 import { renderAppWithState } from '../stored-state';
 
 const METER_CARD = { value: 1, fromUnitId: 'meter', toUnitId: 'centimeter' } as const;

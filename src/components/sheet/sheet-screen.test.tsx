@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
-import { pressButton } from '@testing/dashboard-screen';
 import { describeOnPlatform } from '@testing/describe-on-platform';
+import { pressButton } from '@testing/press-control';
 import { renderApp } from '@testing/render-app';
 
 beforeEach(async () => {

@@ -1,6 +1,6 @@
 import { changeAppState } from '@testing/app-state';
-import { chooseOption, pressButton } from '@testing/dashboard-screen';
 import type { FakeServices } from '@testing/fake-services';
+import { pressButton, pressControl } from '@testing/press-control';
 import { renderApp } from '@testing/render-app';
 
 async function changeTimeZoneInBackground({ timeZone }: FakeServices) {
@@ -46,7 +46,7 @@ test('reloads when the form closes', async () => {
 test('does not reload while a change cannot be stored', async () => {
   const services = await renderApp({ initialUrl: '/settings' });
   services.storage.writeError = new Error('database or disk is full');
-  await chooseOption('Dark');
+  await pressControl('radio', 'Dark');
 
   await changeTimeZoneInBackground(services);
 

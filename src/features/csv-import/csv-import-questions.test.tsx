@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildReading, buildTracker } from '@testing/builders';
-import { openFile, openImport, pressControl, readStoredValues } from '@testing/csv-import-screen';
+import { openCsvFile, renderCsvImport, readStoredValues } from '@testing/csv-import-screen';
 import { readCsvFixture } from '@testing/csv-results';
+import { pressButton, pressControl } from '@testing/press-control';
 
 describe('questions', () => {
   test.each([
@@ -11,28 +12,28 @@ describe('questions', () => {
     ['year order', 'Date,kg\n26/03/14,80', /Year first/, /^New reading.*14 Mar 2026/],
     ['decimal separator', 'Date,g\n2026-03-14,"3,450"', /^Thousands/, /^New reading: 3.45 kilo/],
   ])('applies the chosen %s', async (_, csvText, answerName, expectedLabel) => {
-    await openFile(csvText);
+    await openCsvFile(csvText);
 
-    await pressControl(answerName);
+    await pressButton(answerName);
 
     expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
   });
 
   test('asks again when an answer is pressed in the preview', async () => {
-    await openFile(readCsvFixture('no-unit.csv'));
-    await pressControl('Pounds, lb');
+    await openCsvFile(readCsvFixture('no-unit.csv'));
+    await pressButton('Pounds, lb');
 
-    await pressControl('Unit, Pounds');
+    await pressButton('Unit, Pounds');
 
     expect(screen.getByText('Which unit is this?')).toBeOnTheScreen();
   });
 
   test('imports only the rows of the chosen person', async () => {
-    const services = await openFile('Date,User,kg\n2026-03-14,Anna,60\n2026-03-14,Ben,80');
+    const services = await openCsvFile('Date,User,kg\n2026-03-14,Anna,60\n2026-03-14,Ben,80');
 
-    await pressControl(/Ben/, 'checkbox');
-    await pressControl('Continue');
-    await pressControl('Import 1 reading');
+    await pressControl('checkbox', /Ben/);
+    await pressButton('Continue');
+    await pressButton('Import 1 reading');
 
     expect(await readStoredValues(services)).toEqual([80]);
   });
@@ -45,16 +46,16 @@ describe('files', () => {
     ['has no dates', 'Name,Age\nAnna,40', /needs a column of dates/],
     ['has no usable row', 'Date,kg\n2999-03-14,80', 'Date in the future'],
   ])('says why when one %s', async (_, content, expectedText) => {
-    await openFile(content);
+    await openCsvFile(content);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   test('refuses one over 20 MB', async () => {
-    const { files } = await openImport();
+    const { files } = await renderCsvImport();
     files.pickFile.mockResolvedValueOnce({ name: 'a.csv', sizeBytes: 20_000_001 });
 
-    await pressControl('Choose file');
+    await pressButton('Choose file');
 
     expect(screen.getByText(/up to 20 MB/)).toBeOnTheScreen();
   });
@@ -63,7 +64,7 @@ describe('files', () => {
     const reading = buildReading({ trackerId: 'tracker-2' });
     const readings = Array.from({ length: 49_999 }, (_, index) => ({ ...reading, id: `${index}` }));
 
-    await openFile(readCsvFixture('withings.csv'), {
+    await openCsvFile(readCsvFixture('withings.csv'), {
       trackers: [buildTracker(), buildTracker({ id: 'tracker-2' })],
       readings,
     });
@@ -72,14 +73,14 @@ describe('files', () => {
   });
 
   test('shows progress while one is read', async () => {
-    const { files } = await openImport();
+    const { files } = await renderCsvImport();
     files.pickFile.mockResolvedValueOnce({
       name: 'a.csv',
       sizeBytes: 9,
       readBytes: () => new Promise(() => {}),
     });
 
-    await pressControl('Choose file');
+    await pressButton('Choose file');
 
     expect(screen.getByRole('progressbar')).toBeOnTheScreen();
   });

@@ -1,9 +1,9 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
-import { advanceTime } from '@testing/advance-time';
 import { buildReading } from '@testing/builders';
-import { openFile, pressControl, readStoredValues } from '@testing/csv-import-screen';
+import { openCsvFile, readStoredValues } from '@testing/csv-import-screen';
 import { readCsvFixture } from '@testing/csv-results';
+import { doublePressButton, pressButton, pressControl } from '@testing/press-control';
 import { readStoredState } from '@testing/stored-state';
 
 const WITHINGS_CSV = readCsvFixture('withings.csv');
@@ -14,35 +14,35 @@ const WITHINGS_READINGS = [
 
 describe('the preview', () => {
   test('shows the first and last readings', async () => {
-    await openFile(WITHINGS_CSV);
+    await openCsvFile(WITHINGS_CSV);
 
     expect(screen.getByLabelText('First reading: 72.31 kilograms, 14 Mar 2026')).toBeOnTheScreen();
     expect(screen.getByLabelText('Last reading: 71.84 kilograms, 16 Mar 2026')).toBeOnTheScreen();
   });
 
   test('lists skipped rows by reason and line number', async () => {
-    await openFile('Date,kg\n2026-03-14,--\n2026-03-15,\n2026-03-16,80\n2026-03-17,0');
+    await openCsvFile('Date,kg\n2026-03-14,--\n2026-03-15,\n2026-03-16,80\n2026-03-17,0');
 
     expect(screen.getByLabelText('Not measured: Lines 2–3, 5')).toBeOnTheScreen();
   });
 
   test('lists a shortened note by line number', async () => {
-    await openFile(`Date,kg,Note\n2026-03-14,80,${'x'.repeat(281)}`);
+    await openCsvFile(`Date,kg,Note\n2026-03-14,80,${'x'.repeat(281)}`);
 
     expect(screen.getByLabelText('Cut to 280 characters: Line 2')).toBeOnTheScreen();
   });
 
   test('reads another value column when one is chosen', async () => {
-    await openFile(WITHINGS_CSV);
+    await openCsvFile(WITHINGS_CSV);
 
-    await pressControl('Value, Weight (kg)');
-    await pressControl('Fat mass (kg)', 'radio');
+    await pressButton('Value, Weight (kg)');
+    await pressControl('radio', 'Fat mass (kg)');
 
     expect(await screen.findByLabelText(/^New reading: 14.2 kilograms/)).toBeOnTheScreen();
   });
 
   test('says when the file has nothing new', async () => {
-    await openFile(WITHINGS_CSV, { readings: WITHINGS_READINGS });
+    await openCsvFile(WITHINGS_CSV, { readings: WITHINGS_READINGS });
 
     expect(screen.getByText('Weight already has every reading in this file.')).toBeOnTheScreen();
   });
@@ -50,40 +50,35 @@ describe('the preview', () => {
 
 describe('importing', () => {
   test('adds only the readings that are new', async () => {
-    const services = await openFile(WITHINGS_CSV, { readings: WITHINGS_READINGS.slice(0, 1) });
+    const services = await openCsvFile(WITHINGS_CSV, { readings: WITHINGS_READINGS.slice(0, 1) });
 
-    await pressControl('Import 1 reading');
+    await pressButton('Import 1 reading');
 
     expect(await readStoredValues(services)).toEqual([72.31, 71.84]);
   });
 
   test('adds the readings once after a double tap', async () => {
-    const services = await openFile(WITHINGS_CSV);
-    const importButton = screen.getByRole('button', { name: 'Import 2 readings' });
+    const services = await openCsvFile(WITHINGS_CSV);
 
-    await act(async () => {
-      fireEvent.press(importButton);
-      fireEvent.press(importButton);
-    });
-    await advanceTime(300);
+    await doublePressButton('Import 2 readings');
 
     expect(await readStoredValues(services)).toEqual([72.31, 71.84]);
   });
 
   test('can be undone, which keeps the earlier readings', async () => {
-    const services = await openFile(WITHINGS_CSV, { readings: WITHINGS_READINGS.slice(0, 1) });
-    await pressControl('Import 1 reading');
+    const services = await openCsvFile(WITHINGS_CSV, { readings: WITHINGS_READINGS.slice(0, 1) });
+    await pressButton('Import 1 reading');
 
-    await pressControl('Undo');
+    await pressButton('Undo');
 
     expect(await readStoredValues(services)).toEqual([72.31]);
   });
 
   test('does not report success when the write fails', async () => {
-    const services = await openFile(WITHINGS_CSV);
+    const services = await openCsvFile(WITHINGS_CSV);
     services.storage.writeError = new Error('database or disk is full');
 
-    await pressControl('Import 2 readings');
+    await pressButton('Import 2 readings');
 
     expect(screen.getByText('2 readings not saved yet')).toBeOnTheScreen();
   });
@@ -91,13 +86,13 @@ describe('importing', () => {
 
 describe('with no tracker', () => {
   async function importIntoNewTracker() {
-    const services = await openFile(readCsvFixture('renpho.csv'), {
+    const services = await openCsvFile(readCsvFixture('renpho.csv'), {
       trackers: [],
       href: '/csv-import',
     });
-    await pressControl('Weight, New tracker');
+    await pressButton('Weight, New tracker');
     services.storage.multiSet.mockClear();
-    await pressControl('Import 2 readings');
+    await pressButton('Import 2 readings');
     return services;
   }
 
@@ -125,28 +120,28 @@ describe('with no tracker', () => {
   test('removes it and its card on Undo', async () => {
     const services = await importIntoNewTracker();
 
-    await pressControl('Undo');
+    await pressButton('Undo');
 
     expect(await readStoredState(services)).toMatchObject({ trackers: [], cards: [] });
   });
 
   test('keeps the typed name of a new tracker after Back', async () => {
-    await openFile(readCsvFixture('renpho.csv'), { trackers: [], href: '/csv-import' });
-    await pressControl('Set up a tracker');
+    await openCsvFile(readCsvFixture('renpho.csv'), { trackers: [], href: '/csv-import' });
+    await pressButton('Set up a tracker');
     await userEvent.type(screen.getByLabelText('Name'), 'BMI');
 
-    await pressControl('Back');
-    await pressControl('Set up a tracker');
+    await pressButton('Back');
+    await pressButton('Set up a tracker');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('BMI');
   });
 
   test('reads the column that a new custom tracker is named after', async () => {
-    await openFile(readCsvFixture('renpho.csv'), { trackers: [], href: '/csv-import' });
-    await pressControl('Set up a tracker');
+    await openCsvFile(readCsvFixture('renpho.csv'), { trackers: [], href: '/csv-import' });
+    await pressButton('Set up a tracker');
 
     await userEvent.type(screen.getByLabelText('Name'), 'BMI');
-    await pressControl('Continue');
+    await pressButton('Continue');
 
     expect(screen.getByLabelText(/^First reading: 25.1/)).toBeOnTheScreen();
   });
