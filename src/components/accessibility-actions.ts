@@ -2,7 +2,7 @@ import { type AccessibilityProps } from 'react-native';
 
 import { announceMessage } from './announce-message';
 
-type AccessibilityAction = { label: string; onSelect: () => void };
+export type AccessibilityAction = { label: string; onSelect: () => void };
 
 /** The props that make a screen reader offer `actions` on an element. */
 export function getAccessibilityActionProps(

@@ -4,6 +4,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import type { CardSize } from '@/domain/dashboards/card';
 import { CARD_PADDING } from '@/theme/metrics';
 
+import { getAccessibilityActionProps, type AccessibilityAction } from '../accessibility-actions';
 import { Surface } from '../surface';
 import { useCardDimensions } from './use-card-dimensions';
 
@@ -12,7 +13,7 @@ export type CardInteraction = {
   onPress?: () => void;
   onLongPress?: () => void;
   /** Offered by a screen reader. */
-  accessibilityActions?: readonly { label: string; onSelect: () => void }[];
+  accessibilityActions?: readonly AccessibilityAction[];
 };
 
 type CardFrameProps = CardInteraction & {
@@ -44,10 +45,7 @@ export function CardFrame({
         // TalkBack offers to activate any focusable Pressable.
         focusable={onPress !== undefined}
         aria-label={spokenText}
-        accessibilityActions={accessibilityActions.map(({ label }) => ({ name: label, label }))}
-        onAccessibilityAction={({ nativeEvent }) =>
-          accessibilityActions.find(({ label }) => label === nativeEvent.actionName)?.onSelect()
-        }
+        {...getAccessibilityActionProps(accessibilityActions)}
         delayLongPress={LONG_PRESS_DELAY_MS}
         onPress={onPress}
         onLongPress={onLongPress}

@@ -1,9 +1,9 @@
 import { TRACKER_TYPES, type TrackerType } from '../trackers/tracker-type';
 import type { CsvFileError, CsvTarget } from './csv-types';
+import { findNamedColumn, type CsvTable } from './table/csv-table';
 import { AMBIGUOUS_TIME_NAMES } from './table/header-names';
 import { MEASUREMENT_NAMES, SECONDARY_MEASUREMENT_NAMES } from './table/measurement-names';
 import { parseCsvTables } from './table/parse-csv-tables';
-import { findNamedColumn, type CsvTable } from './table/split-tables';
 import { parseHeader } from './values/parse-header';
 
 const TARGETS: readonly CsvTarget[] = [

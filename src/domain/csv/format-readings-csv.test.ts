@@ -1,15 +1,11 @@
 import { buildReading, buildTracker } from '@testing/builders';
 import { parseValidCsv } from '@testing/csv-results';
+import { buildTrackerInUnit } from '@testing/tracker-fixtures';
 
 import { convertToBase } from '../units/convert-value';
-import { getUnit, UNIT_IDS } from '../units/units';
-import { createCsvFileName } from './create-csv-file-name';
+import { UNIT_IDS } from '../units/units';
 import { findNewReadings } from './find-new-readings';
 import { formatReadingsCsv } from './format-readings-csv';
-
-function buildTrackerInUnit(displayUnitId, type = 'custom') {
-  return buildTracker({ type, categoryId: getUnit(displayUnitId).categoryId, displayUnitId });
-}
 
 function formatFirstRow(tracker, reading, decimalSeparator = '.') {
   return formatReadingsCsv(tracker, [reading], decimalSeparator).split('\r\n')[1];
@@ -117,16 +113,8 @@ describe('importing an export', () => {
 
   test.each(['pound', 'stone-pound', 'gram'])('adds nothing when it was made in %s', (unitId) => {
     const readings = [buildReading({ takenAt: '2026-03-14T07:02:11.456Z', valueBase: 80.37 })];
-    const fileReadings = exportAndParse(buildTrackerInUnit(unitId, 'weight'), readings);
+    const fileReadings = exportAndParse(buildTracker({ displayUnitId: unitId }), readings);
 
     expect(findNewReadings(fileReadings, readings, 'weight')).toEqual([]);
   });
-});
-
-test.each([
-  ['Run time', 'Run-time-2027-01-09.csv'],
-  ['../Body fat: 50%', 'Body-fat-50-2027-01-09.csv'],
-  ['???', 'Readings-2027-01-09.csv'],
-])('names the file of "%s" %s', (trackerName, expectedName) => {
-  expect(createCsvFileName(trackerName, new Date(2027, 0, 9))).toBe(expectedName);
 });

@@ -1,11 +1,11 @@
 import { MAX_READING_COUNT } from '../trackers/reading';
 import type { CsvOptions, CsvResult, SkippedRow } from './csv-types';
 import { readTable } from './read-table';
+import type { CsvTable } from './table/csv-table';
 import { describeLayout } from './table/describe-layout';
 import { getCell } from './table/parse-csv-rows';
 import { parseCsvTables } from './table/parse-csv-tables';
 import { selectColumns } from './table/select-columns';
-import type { CsvTable } from './table/split-tables';
 
 /** Bounds the work on a huge file. It is above the limit on readings, since rows can be skipped. */
 const MAX_VALUE_COUNT = 2 * MAX_READING_COUNT;

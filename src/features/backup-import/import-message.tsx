@@ -1,9 +1,9 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
-import { announceMessage } from '@/components/announce-message';
 import { EmptyState } from '@/components/empty-state';
 import { FileIllustration } from '@/components/illustrations/file-illustration';
 import { NoMatchIllustration } from '@/components/illustrations/no-match-illustration';
+import { useAnnouncement } from '@/components/use-announcement';
 import { useIsShortWindow } from '@/components/use-window-layout';
 
 type ImportMessageProps = {
@@ -27,9 +27,7 @@ export function ImportMessage({
   const Illustration = isError ? NoMatchIllustration : FileIllustration;
   const hasIllustration = !(isShortWindow && isCompact);
 
-  useEffect(() => {
-    announceMessage(`${title}. ${message}`);
-  }, [title, message]);
+  useAnnouncement(`${title}. ${message}`);
 
   return (
     <EmptyState

@@ -1,12 +1,12 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
-import { announceMessage } from '@/components/announce-message';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { FileIllustration } from '@/components/illustrations/file-illustration';
 import { NoMatchIllustration } from '@/components/illustrations/no-match-illustration';
 import { ActionBar } from '@/components/screen/action-bar';
 import { ScreenScrollView } from '@/components/screen/screen-scroll-view';
+import { useAnnouncement } from '@/components/use-announcement';
 import { useIsShortWindow } from '@/components/use-window-layout';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 
@@ -31,9 +31,7 @@ export function MessageStep({
   const width = useIsShortWindow() || children !== undefined ? 140 : 220;
   const Illustration = isError ? NoMatchIllustration : FileIllustration;
 
-  useEffect(() => {
-    announceMessage(`${title}. ${message}`);
-  }, [title, message]);
+  useAnnouncement(`${title}. ${message}`);
 
   return (
     <>

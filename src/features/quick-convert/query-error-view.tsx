@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CategoryIllustration } from '@/components/illustrations/category-illustration';
 import { NoMatchIllustration } from '@/components/illustrations/no-match-illustration';
 import { Surface } from '@/components/surface';
 import { Text } from '@/components/text';
+import { useIsLargeText } from '@/components/use-window-layout';
 import type { QueryError } from '@/domain/query/diagnose-query';
 import type { QueryLocale } from '@/domain/query/match-query';
 import type { CategoryId } from '@/domain/units/category-id';
 import { useDelayedAnnouncement } from '@/hooks/use-delayed-announcement';
 import { useLocale } from '@/hooks/use-locale';
 import { CARD_PADDING } from '@/theme/metrics';
-import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/theme/text-styles';
 
 import { describeQueryError } from './describe-query-error';
 import { SuggestionChips } from './suggestion-chips';
@@ -61,7 +61,7 @@ function ErrorIllustration({ reason }: Pick<QueryError, 'reason'>): ReactElement
 
 export function QueryErrorView({ query, error, onChangeQuery }: QueryErrorViewProps): ReactElement {
   const locale = useLocale();
-  const isLargeText = useWindowDimensions().fontScale > MAX_FIXED_LAYOUT_FONT_SCALE;
+  const isLargeText = useIsLargeText();
   const description = describeQueryError(error, locale);
   const suggestionGroup = getSuggestionGroup(query, error, locale);
   useDelayedAnnouncement(

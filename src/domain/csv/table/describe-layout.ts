@@ -1,7 +1,7 @@
 import type { ColumnIndexes, CsvLayout } from '../csv-types';
 import { parseDateCell } from '../dates/parse-date-time';
+import { sampleNumericCells, type CsvTable } from './csv-table';
 import { listRowGroups } from './row-groups';
-import { sampleNumericCells, type CsvTable } from './split-tables';
 
 const MAX_EXAMPLE_LENGTH = 40;
 

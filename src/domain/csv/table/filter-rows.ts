@@ -1,8 +1,8 @@
 import type { SkippedRow, SkipReason } from '../csv-types';
 import type { DatedRow } from '../dates/read-row-dates';
+import { findNamedColumn, type CsvTable } from './csv-table';
 import { GROUP_NAMES } from './header-names';
 import { getCell, type CsvRow } from './parse-csv-rows';
-import { findNamedColumn, type CsvTable } from './split-tables';
 
 type ValueAndNoteIndexes = { value: number; note: number | null };
 

@@ -1,6 +1,7 @@
 import type { CsvFileError } from '../csv-types';
+import type { CsvTable } from './csv-table';
 import { parseCsvRows } from './parse-csv-rows';
-import { splitTables, type CsvTable } from './split-tables';
+import { splitTables } from './split-tables';
 
 /** The longest table comes first. */
 type CsvTables = { status: 'ok'; delimiter: string; tables: [CsvTable, ...CsvTable[]] };

@@ -1,7 +1,7 @@
 import type { RowGroup } from '../csv-types';
+import { findNamedColumn, type CsvTable } from './csv-table';
 import { GROUP_NAMES } from './header-names';
 import { getCell } from './parse-csv-rows';
-import { findNamedColumn, type CsvTable } from './split-tables';
 
 /** A column with more distinct values holds free text. */
 const MAX_GROUP_COUNT = 50;

@@ -2,6 +2,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 
 import type { ColumnIndexes, CsvOptions, CsvTarget } from '../csv-types';
 import { parseDateCell, parseDateTimeText, parseTimeCell } from '../dates/parse-date-time';
+import { findNamedColumn, sampleNumericCells, type CsvTable } from './csv-table';
 import { findValueColumns, isDerivedHeader } from './find-value-columns';
 import {
   AMBIGUOUS_TIME_NAMES,
@@ -10,7 +11,6 @@ import {
   NOTE_NAMES,
   TITLE_NAMES,
 } from './header-names';
-import { findNamedColumn, sampleNumericCells, type CsvTable } from './split-tables';
 
 /** In a log of activities, "Time" is a duration if any value is below this: "00:31:24". */
 const EARLIEST_ACTIVITY_START_MS = 4 * millisecondsInHour;

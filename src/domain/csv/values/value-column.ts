@@ -1,9 +1,9 @@
 import type { CategoryId } from '../../units/category-id';
 import { getUnit, UNITS, type UnitId } from '../../units/units';
+import { findNamedColumn, sampleNumericCells, type CsvTable } from '../table/csv-table';
 import { UNIT_NAMES } from '../table/header-names';
 import { normalizeHeaderName } from '../table/normalize-header-name';
 import { getCell, type CsvRow } from '../table/parse-csv-rows';
-import { findNamedColumn, sampleNumericCells, type CsvTable } from '../table/split-tables';
 import { isBlankCell } from './is-blank-cell';
 import { parseHeader, parseUnitName } from './parse-header';
 

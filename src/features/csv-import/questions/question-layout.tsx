@@ -1,10 +1,10 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { announceMessage } from '@/components/announce-message';
 import { ActionBar } from '@/components/screen/action-bar';
 import { ScreenScrollView } from '@/components/screen/screen-scroll-view';
 import { Text } from '@/components/text';
+import { useAnnouncement } from '@/components/use-announcement';
 import { useIsShortWindow } from '@/components/use-window-layout';
 
 type QuestionLayoutProps = {
@@ -22,9 +22,7 @@ export function QuestionLayout({
 }: QuestionLayoutProps): ReactElement {
   const isShortWindow = useIsShortWindow();
 
-  useEffect(() => {
-    announceMessage(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <>
