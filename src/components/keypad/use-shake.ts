@@ -16,7 +16,7 @@ const SHAKE_OFFSETS = [-8, 8, -5, 5, 0];
 
 type Shake = { shakeStyle: AnimatedStyle<ViewStyle>; startShake: () => void };
 
-/** The response to a refused key. `shakeStyle` goes on an `Animated.View` around the value. */
+/** The response to a rejected key. `shakeStyle` goes on an `Animated.View` around the value. */
 export function useShake(): Shake {
   const offsetX = useSharedValue(0);
   const shakeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));

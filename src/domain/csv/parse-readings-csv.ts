@@ -7,7 +7,7 @@ import { getCell } from './table/parse-csv-rows';
 import { parseCsvTables } from './table/parse-csv-tables';
 import { selectColumns } from './table/select-columns';
 
-/** Bounds the work on a huge file. It is above the limit on readings, since rows can be skipped. */
+/** Bounds the work on a large file. It is above the limit on readings, since rows can be skipped. */
 const MAX_VALUE_COUNT = 2 * MAX_READING_COUNT;
 
 function listOtherTableRows(tables: CsvTable[], selectedTable: CsvTable): SkippedRow[] {
@@ -17,7 +17,7 @@ function listOtherTableRows(tables: CsvTable[], selectedTable: CsvTable): Skippe
     .map(({ lineNumber }) => ({ lineNumber, skipReason: 'other-table' }));
 }
 
-/** Reads one tracker's readings from any table of dated values, or says what it needs to know. */
+/** Reads one tracker's readings from any table of dated values, or returns the missing choice. */
 export function parseReadingsCsv(csvText: string, options: CsvOptions): CsvResult {
   const csv = parseCsvTables(csvText);
   if (csv.status !== 'ok') {

@@ -2,7 +2,7 @@ import type { ColumnRole, CsvChoices } from '@/domain/csv/csv-types';
 
 import type { ImportContext } from './import-context';
 
-/** An answer about the cells of one column says nothing about another column. */
+/** The choices that apply to one column, and are cleared when its role moves to another. */
 const CLEARED_CHOICES: Partial<Record<ColumnRole, CsvChoices>> = {
   date: { dateOrder: undefined },
   value: { unitId: undefined, decimalSeparator: undefined },

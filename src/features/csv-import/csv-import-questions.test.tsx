@@ -45,13 +45,13 @@ describe('files', () => {
     ['is not UTF-8', new Uint8Array([0xff, 0xfe, 0x44, 0x00]), /Save it as CSV UTF-8/],
     ['has no dates', 'Name,Age\nAnna,40', /needs a column of dates/],
     ['has no usable row', 'Date,kg\n2999-03-14,80', 'Date in the future'],
-  ])('says why when one %s', async (_, content, expectedText) => {
+  ])('shows the cause when one %s', async (_, content, expectedText) => {
     await openCsvFile(content);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  test('refuses one over 20 MB', async () => {
+  test('rejects one over 20 MB', async () => {
     const { files } = await renderCsvImport();
     files.pickFile.mockResolvedValueOnce({ name: 'a.csv', sizeBytes: 20_000_001 });
 
@@ -60,7 +60,7 @@ describe('files', () => {
     expect(screen.getByText(/up to 20 MB/)).toBeOnTheScreen();
   });
 
-  test('refuses one that would exceed 50,000 readings', async () => {
+  test('rejects one that would exceed 50,000 readings', async () => {
     const reading = buildReading({ trackerId: 'tracker-2' });
     const readings = Array.from({ length: 49_999 }, (_, index) => ({ ...reading, id: `${index}` }));
 

@@ -41,7 +41,7 @@ describe('the preview', () => {
     expect(await screen.findByLabelText(/^New reading: 14.2 kilograms/)).toBeOnTheScreen();
   });
 
-  test('says when the file has nothing new', async () => {
+  test('shows a message when the file has nothing new', async () => {
     await openCsvFile(WITHINGS_CSV, { readings: WITHINGS_READINGS });
 
     expect(screen.getByText('Weight already has every reading in this file.')).toBeOnTheScreen();

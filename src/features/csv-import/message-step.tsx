@@ -13,7 +13,7 @@ import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import type { FileMessage } from './file-messages';
 
 type MessageStepProps = FileMessage & {
-  /** False where the file is sound and has nothing to add. */
+  /** False where the file is valid and has nothing to add. */
   isError?: boolean;
   onPickFile: () => void;
   /** Sections below the message. */

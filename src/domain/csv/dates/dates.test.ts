@@ -65,7 +65,7 @@ test.each([
 });
 
 describe('day and month order', () => {
-  test('is asked for, with both meanings of a date, when no row settles it', () => {
+  test('is asked for, with both meanings of a date, when no row determines it', () => {
     expect(parseCsv(buildCsv('01/01/2026', '01/04/2026'))).toMatchObject({
       status: 'needs-date-order',
       exampleText: '01/04/2026',
@@ -76,7 +76,7 @@ describe('day and month order', () => {
     });
   });
 
-  test('is asked for when rows prove both orders', () => {
+  test('is asked for when rows imply both orders', () => {
     expect(parseCsv(buildCsv('13/04/2026', '04/14/2026', '01/04/2026')).status).toBe(
       'needs-date-order',
     );
@@ -89,7 +89,7 @@ describe('day and month order', () => {
     expect(describeCsvReadings(buildCsv('01/04/2026'), { dateOrder })).toEqual([expectedReading]);
   });
 
-  test('is settled for every row by a later one', () => {
+  test('is determined for every row by a later one', () => {
     expect(describeCsvReadings(buildCsv('01/04/2026', '01/13/2026'))[0]).toBe(
       '2026-01-04 00:00 80',
     );

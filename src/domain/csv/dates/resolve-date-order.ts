@@ -35,7 +35,7 @@ function isYearFirstPlausible(datedRows: readonly DatedRow[], yearLastOrder: Dat
   );
 }
 
-/** Rows that prove both orders, as a spreadsheet in another locale can leave them, prove neither. */
+/** Returns both orders if the rows conflict, as a spreadsheet in another locale can leave them. */
 function listYearLastOrders(datedRows: readonly DatedRow[]): readonly DateOrder[] {
   const validOrders = YEAR_LAST_ORDERS.filter((dateOrder) =>
     datedRows.every(({ dates }) => dates[dateOrder] !== null),
@@ -44,7 +44,7 @@ function listYearLastOrders(datedRows: readonly DatedRow[]): readonly DateOrder[
 }
 
 function listPossibleOrders(datedRows: readonly DatedRow[]): readonly DateOrder[] {
-  // A mistyped "31/04/26" is valid with the year first, and proves nothing about other rows.
+  // A mistyped "31/04/26" is valid with the year first, and must not decide the order of other rows.
   const yearLastRows = datedRows.filter(({ dates }) => dates['day-first'] ?? dates['month-first']);
   if (yearLastRows.length === 0) {
     return ['year-first'];
@@ -70,7 +70,7 @@ function listExampleDates(
   return exampleDates;
 }
 
-/** Returns the order that the rows prove, or else `chosenOrder`, or else the question to ask. */
+/** Returns the order that the rows determine, or else `chosenOrder`, or else the question to ask. */
 export function resolveDateOrder(
   datedRows: readonly DatedRow[],
   chosenOrder: DateOrder | undefined,
@@ -83,11 +83,11 @@ export function resolveDateOrder(
   if (chosenOrder !== undefined && dateOrders.includes(chosenOrder)) {
     return chosenOrder;
   }
-  // The example is the first row with the most meanings.
-  for (let meaningCount = dateOrders.length; meaningCount > 1; meaningCount -= 1) {
+  // The example is the first row with the most distinct dates.
+  for (let distinctDateCount = dateOrders.length; distinctDateCount > 1; distinctDateCount -= 1) {
     for (const datedRow of ambiguousRows) {
       const exampleDates = listExampleDates(datedRow, dateOrders);
-      if (exampleDates.length === meaningCount) {
+      if (exampleDates.length === distinctDateCount) {
         return { status: 'needs-date-order', exampleText: datedRow.dateText, exampleDates };
       }
     }

@@ -18,12 +18,11 @@ function hasExtraCells(
   if (cells.slice(columnCount).some((cell) => cell !== '')) {
     return true;
   }
-  // A row typed by hand omits an empty last note, so its decimals can land there.
-  const hasRoomForDecimals =
+  // A row typed by hand omits an empty last note, so its decimals can be read as the note.
+  const canBeSplitNumber =
     cells.length > columnCount || (note === value + 1 && note === columnCount - 1);
   return (
-    hasRoomForDecimals &&
-    SPLIT_NUMBER_PATTERN.test(`${cells[value]}${delimiter}${cells[value + 1]}`)
+    canBeSplitNumber && SPLIT_NUMBER_PATTERN.test(`${cells[value]}${delimiter}${cells[value + 1]}`)
   );
 }
 

@@ -58,7 +58,7 @@ export function createValueReader(
     if (text === '') {
       return 'not-measured';
     }
-    // "1,500" among values such as "5.48" is a slip, or a swim in meters among runs in kilometers.
+    // "1,500" among values such as "5.48" is a typo, or a swim in meters among runs in kilometers.
     if (
       detectedSeparator !== null &&
       (findAmbiguousSeparator(text) ?? detectedSeparator) !== detectedSeparator

@@ -70,8 +70,8 @@ function parseDurationCell(text: string, context: ValueContext): ValueCell {
     return { status: 'needs-unit', unitIds: ['hour', 'minute'] };
   }
   const clockText = isPadded && clockUnitId === 'minute' ? text.replace(/:00$/, '') : text;
-  const startsWithHours = clockUnitId === 'hour' || clockUnitId === 'hour-minute';
-  return parseQuantityCell(`${clockText} ${startsWithHours ? 'h' : 'min'}`, 'time', context);
+  const isHoursFirst = clockUnitId === 'hour' || clockUnitId === 'hour-minute';
+  return parseQuantityCell(`${clockText} ${isHoursFirst ? 'h' : 'min'}`, 'time', context);
 }
 
 function parseClockCell(text: string, context: ValueContext): ValueCell {

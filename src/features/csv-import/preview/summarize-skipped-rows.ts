@@ -3,7 +3,7 @@ import { MAX_NOTE_LENGTH } from '@/domain/trackers/reading';
 
 type SkipSummary = { reasonText: string; lineText: string; rowCount: number };
 
-/** In display order: rows that need mending come before rows that hold no reading. */
+/** In display order: invalid rows come before rows that hold no reading. */
 const REASON_TEXTS: Record<SkipReason, string> = {
   'invalid-date': 'Date not recognised',
   'missing-date': 'No date',

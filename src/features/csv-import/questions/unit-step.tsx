@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 
 import { ListRow } from '@/components/list/list-row';
 import { ListSection } from '@/components/list/list-section';
+import { suggestUnitIds } from '@/domain/csv/common-units';
 import type { UnitQuestion } from '@/domain/csv/csv-types';
-import { suggestUnitIds } from '@/domain/csv/usual-units';
 import { getUnit } from '@/domain/units/units';
 
 import type { ImportContext } from '../import-context';

@@ -3,8 +3,8 @@ import type { Tracker } from '../trackers/tracker';
 import type { TrackerType } from '../trackers/tracker-type';
 import type { UnitId } from '../units/units';
 
-/** The units that people read each measurement in. */
-const USUAL_UNIT_IDS: Record<TrackerType, readonly UnitId[]> = {
+/** The common display units of each tracker type. */
+const COMMON_UNIT_IDS: Record<TrackerType, readonly UnitId[]> = {
   weight: ['kilogram', 'pound', 'stone', 'stone-pound'],
   height: ['centimeter', 'meter', 'inch', 'foot-inch'],
   waist: ['centimeter', 'inch'],
@@ -20,19 +20,19 @@ export function suggestUnitIds(unitIds: readonly UnitId[], tracker: Tracker): Un
   if (unitIds.length <= MAX_SHORT_LIST_LENGTH) {
     return [...unitIds];
   }
-  const usualIds = unitIds.filter(
-    (unitId) => unitId === tracker.displayUnitId || USUAL_UNIT_IDS[tracker.type].includes(unitId),
+  const commonIds = unitIds.filter(
+    (unitId) => unitId === tracker.displayUnitId || COMMON_UNIT_IDS[tracker.type].includes(unitId),
   );
-  return usualIds.length > 0 ? usualIds : [...unitIds];
+  return commonIds.length > 0 ? commonIds : [...unitIds];
 }
 
-/** A new tracker shows the unit that its history was kept in, unless that is one such as grams. */
+/** Makes `sourceUnitId` the display unit of `newTracker`, if it is common for its type. */
 export function applySourceUnit(newTracker: Tracker, sourceUnitId: UnitId | null): Tracker {
   const { type } = newTracker;
   if (
     sourceUnitId === null ||
     type === 'run-time' ||
-    !USUAL_UNIT_IDS[type].includes(sourceUnitId)
+    !COMMON_UNIT_IDS[type].includes(sourceUnitId)
   ) {
     return newTracker;
   }
