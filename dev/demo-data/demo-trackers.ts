@@ -16,7 +16,8 @@ const WEIGHT_NOTES = [
 function getWeightTrend(daysAgo: number): number {
   const yearsBeforeDiet = Math.max(daysAgo - DIET_DAY_COUNT, 0) / DAYS_PER_YEAR;
   const dietLoss = Math.min(daysAgo, DIET_DAY_COUNT) * 0.07;
-  return 79 + dietLoss + 1.3 * Math.sin(2 * Math.PI * yearsBeforeDiet) + 0.9 * yearsBeforeDiet;
+  const seasonalChange = 0.6 * Math.sin(2 * Math.PI * yearsBeforeDiet);
+  return 79 + dietLoss + seasonalChange - 3 * Math.sin(1.1 * yearsBeforeDiet);
 }
 
 export function createDemoTrackers(

@@ -53,7 +53,8 @@ body {
 }
 
 input,
-textarea {
+textarea,
+[role='dialog'] * {
   outline: none;
 }
 
@@ -109,4 +110,9 @@ div[dir='auto'] > span {
 /* React Native's default. */
 svg {
   flex-shrink: 0;
+}
+
+/* A route's backdrop covers the status bar on a phone. Its sheet is the backdrop's next sibling. */
+body:has(#root [aria-hidden='true'] + [aria-modal='true']) .status-bar {
+  background: rgb(0 0 0 / 41%);
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { MIN_TOUCH_SIZE, PILL_RADIUS } from '@/theme/metrics';
+import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/theme/text-styles';
 import type { ColorName } from '@/theme/themes';
 
 import { BrassSurface } from './brass-surface';
@@ -29,7 +30,6 @@ const LABEL_COLORS: Record<ButtonVariant, ColorName> = {
   text: 'accent',
   danger: 'danger',
 };
-const MAX_LABEL_FONT_SCALE = 1.5;
 
 export function Button({
   label,
@@ -46,7 +46,7 @@ export function Button({
       <Text
         variant="button"
         color={color}
-        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE}
         style={styles.label}
       >
         {label}

@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { MAX_FONT_SCALE, TEXT_STYLES, type TextVariant } from '@/theme/text-styles';
+import {
+  MAX_FONT_SCALE,
+  MAX_SCALED_FONT_SIZE,
+  TEXT_STYLES,
+  type TextVariant,
+} from '@/theme/text-styles';
 import type { ColorName } from '@/theme/themes';
 import { useTheme } from '@/theme/use-theme';
 
@@ -16,7 +21,10 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={Math.min(
+        MAX_FONT_SCALE,
+        MAX_SCALED_FONT_SIZE / TEXT_STYLES[variant].fontSize,
+      )}
       {...textProps}
       style={[TEXT_STYLES[variant], { color: colors[color] }, style]}
     />

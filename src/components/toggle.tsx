@@ -27,7 +27,7 @@ export function Toggle({
   label,
   isOn,
   onChange,
-  color = 'accent',
+  color = 'accentFill',
   isDisabled = false,
 }: ToggleProps): ReactElement {
   const { colors, shadows } = useTheme();

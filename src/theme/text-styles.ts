@@ -34,3 +34,5 @@ export const MONO_CHARACTER_WIDTH_EM = 0.6;
 export const MAX_FONT_SCALE = 2;
 /** For text in a box that cannot grow: headers, keys, segments and scales. */
 export const MAX_FIXED_LAYOUT_FONT_SCALE = 1.3;
+/** A title or value of this size is larger than body text at 200%, and grows no further. */
+export const MAX_SCALED_FONT_SIZE = 40;

@@ -25,26 +25,31 @@ type CardValuesProps = {
   topWidth: number;
 };
 
-type NamedQuantityProps = CardQuantity & { fontSize: number; maxWidth: number; color?: ColorName };
+type CardValueProps = {
+  quantity: FormattedQuantity;
+  fontSize: number;
+  maxWidth: number;
+  color?: ColorName;
+};
 
 const SIGN_COLUMN_WIDTH = 32;
-/** A character of a unit's name is about half as wide as one of its value. */
-const NAME_WIDTH_RATIO = 0.5;
 
 /** `RelationSign` shows an approximation, so the value does not repeat it. */
-function NamedQuantity({ quantity, unitName, ...textProps }: NamedQuantityProps): ReactElement {
+function CardValue({ quantity, ...textProps }: CardValueProps): ReactElement {
+  return <QuantityText quantity={{ ...quantity, isApproximate: false }} {...textProps} />;
+}
+
+function UnitName({ children }: { children: string }): ReactElement {
   return (
-    <View style={{ maxWidth: textProps.maxWidth }}>
-      <QuantityText quantity={{ ...quantity, isApproximate: false }} {...textProps} />
-      <Text
-        variant="caption"
-        color="textMuted"
-        numberOfLines={2}
-        maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE}
-      >
-        {unitName}
-      </Text>
-    </View>
+    <Text
+      variant="caption"
+      color="textMuted"
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE}
+      style={styles.unitName}
+    >
+      {children}
+    </Text>
   );
 }
 
@@ -67,25 +72,27 @@ export function SmallCardValues({ from, to, width }: CardValuesProps): ReactElem
   );
 }
 
-function getWidthShare({ quantity, unitName }: CardQuantity): number {
-  return Math.max(getDisplayText(quantity).length, unitName.length * NAME_WIDTH_RATIO);
-}
-
-/** The two values share the row in proportion to the length of their text. */
+/** The two values share the row in proportion to their widths, and so have the same size. */
 export function WideCardValues({ from, to, color, width }: CardValuesProps): ReactElement {
-  const shareWidth = (width - SIGN_COLUMN_WIDTH) / (getWidthShare(from) + getWidthShare(to));
+  const fromWidth = estimateQuantityWidthInEm(from.quantity);
+  const toWidth = estimateQuantityWidthInEm(to.quantity);
+  const pointsPerEm = (width - SIGN_COLUMN_WIDTH) / (fromWidth + toWidth);
   return (
-    <View style={styles.wideRow}>
-      <NamedQuantity {...from} fontSize={40} maxWidth={getWidthShare(from) * shareWidth} />
-      <View style={styles.signColumn}>
+    <View>
+      <View style={styles.row}>
+        <CardValue quantity={from.quantity} fontSize={40} maxWidth={fromWidth * pointsPerEm} />
         <RelationSign from={from} to={to} />
+        <CardValue
+          quantity={to.quantity}
+          fontSize={40}
+          maxWidth={toWidth * pointsPerEm}
+          color={color}
+        />
       </View>
-      <NamedQuantity
-        {...to}
-        fontSize={40}
-        maxWidth={getWidthShare(to) * shareWidth}
-        color={color}
-      />
+      <View style={styles.row}>
+        <UnitName>{from.unitName}</UnitName>
+        <UnitName>{to.unitName}</UnitName>
+      </View>
     </View>
   );
 }
@@ -99,20 +106,22 @@ export function LargeCardValues({
 }: CardValuesProps): ReactElement {
   return (
     <View>
-      <NamedQuantity {...from} fontSize={42} maxWidth={topWidth} />
+      <CardValue quantity={from.quantity} fontSize={42} maxWidth={topWidth} />
+      <UnitName>{from.unitName}</UnitName>
       <View style={styles.divider}>
         <DimensionLine>
           <RelationSign from={from} to={to} />
         </DimensionLine>
       </View>
-      <NamedQuantity {...to} fontSize={54} maxWidth={width} color={color} />
+      <CardValue quantity={to.quantity} fontSize={54} maxWidth={width} color={color} />
+      <UnitName>{to.unitName}</UnitName>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  wideRow: { flexDirection: 'row' },
-  signColumn: { flex: 1, maxWidth: 2 * SIGN_COLUMN_WIDTH, alignItems: 'center', paddingTop: 15 },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 8 },
+  unitName: { flexShrink: 1 },
   sign: { fontSize: 20 },
   divider: { marginTop: 6 },
 });

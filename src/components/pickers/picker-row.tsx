@@ -24,7 +24,7 @@ type PickerRowProps = {
   onPress: () => void;
 };
 
-const DETAIL_WIDTH_RATIO = 0.46;
+const DETAIL_WIDTH_RATIO = 0.52;
 
 export function PickerRow({
   title,

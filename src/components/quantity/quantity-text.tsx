@@ -47,6 +47,7 @@ export function QuantityText({
       )}
       {quantity.parts.map((part, partIndex) => (
         <Fragment key={partIndex}>
+          {partIndex > 0 && ' '}
           <NumberText numberText={part.numberText} fractionStyle={fractionStyle} />
           {part.symbol !== '' && (
             <NativeText
@@ -54,7 +55,6 @@ export function QuantityText({
             >
               {isAttachedSymbol(part.symbol) ? '' : ' '}
               {part.displaySymbol}
-              {partIndex < quantity.parts.length - 1 ? ' ' : ''}
             </NativeText>
           )}
         </Fragment>

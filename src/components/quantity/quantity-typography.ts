@@ -2,6 +2,7 @@ import type { TextStyle } from 'react-native';
 
 import type { QuantityPart } from '@/domain/units/formatted-quantity';
 import { FONT_FAMILIES } from '@/theme/fonts';
+import { MAX_SCALED_FONT_SIZE } from '@/theme/text-styles';
 
 import { estimateWidthInEm } from './estimate-text-width';
 
@@ -11,9 +12,12 @@ type QuantityTypography = {
   symbolStyle: TextStyle;
 };
 
-type QuantityLayout = {
+type QuantityContent = {
   parts: readonly Pick<QuantityPart, 'numberText' | 'displaySymbol'>[];
   isApproximate: boolean;
+};
+
+type QuantityLayout = QuantityContent & {
   fontSize: number;
   /** The user's text size setting. */
   fontScale: number;
@@ -25,28 +29,40 @@ const LETTER_SPACING_RATIO = -0.035;
 const FRACTION_SIZE_RATIO = 0.68;
 const SYMBOL_SIZE_RATIO = 0.4;
 const MIN_SYMBOL_FONT_SIZE = 13;
-/** A value of this size is already larger than body text at 200%, and grows no further. */
-const MAX_SCALED_FONT_SIZE = 40;
+
+function estimateWidthsInEm({ parts, isApproximate }: QuantityContent): {
+  numberWidth: number;
+  symbolWidth: number;
+} {
+  const numberText = parts.map((part) => part.numberText).join(' ');
+  const symbolText = parts.map((part) => ` ${part.displaySymbol}`).join('');
+  return {
+    numberWidth: estimateWidthInEm(
+      isApproximate ? `≈${numberText}` : numberText,
+      LETTER_SPACING_RATIO,
+    ),
+    symbolWidth: estimateWidthInEm(symbolText, 0),
+  };
+}
+
+/** The width of the numbers and their symbols, as a multiple of the numbers' font size. */
+export function estimateQuantityWidthInEm(content: QuantityContent): number {
+  const { numberWidth, symbolWidth } = estimateWidthsInEm(content);
+  return numberWidth + symbolWidth * SYMBOL_SIZE_RATIO;
+}
 
 /**
  * Shrinks a quantity to fit `maxWidth`. Computing the size from glyph widths takes one render,
  * and scales the number and its symbol separately, which `adjustsFontSizeToFit` cannot.
  */
 export function getQuantityTypography({
-  parts,
-  isApproximate,
   fontSize,
   fontScale,
   maxWidth,
+  ...content
 }: QuantityLayout): QuantityTypography {
   const preferredSize = Math.max(fontSize, Math.min(fontSize * fontScale, MAX_SCALED_FONT_SIZE));
-  const numberText = parts.map((part) => part.numberText).join('');
-  const symbolText = parts.map((part) => ` ${part.displaySymbol}`).join(' ');
-  const numberWidth = estimateWidthInEm(
-    isApproximate ? `≈${numberText}` : numberText,
-    LETTER_SPACING_RATIO,
-  );
-  const symbolWidth = estimateWidthInEm(symbolText, 0);
+  const { numberWidth, symbolWidth } = estimateWidthsInEm(content);
 
   const proportionalSize = Math.min(
     preferredSize,

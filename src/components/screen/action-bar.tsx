@@ -8,10 +8,12 @@ import { useTheme } from '@/theme/use-theme';
 import { useBottomInset } from '../use-window-layout';
 import { ScrollEdgeFade } from './scroll-edge-fade';
 
+type ActionBarProps = { children: ReactNode; isBelowScrollView?: boolean };
+
 const VERTICAL_PADDING = 10;
 
 /** Holds a screen's main action above the home indicator, or above the keyboard while it is open. */
-export function ActionBar({ children }: { children: ReactNode }): ReactElement {
+export function ActionBar({ children, isBelowScrollView = true }: ActionBarProps): ReactElement {
   const { colors } = useTheme();
   const bottomInset = useBottomInset();
   return (
@@ -19,7 +21,7 @@ export function ActionBar({ children }: { children: ReactNode }): ReactElement {
       offset={{ opened: bottomInset - VERTICAL_PADDING }}
       style={[styles.bar, { paddingBottom: bottomInset, backgroundColor: colors.background }]}
     >
-      <ScrollEdgeFade />
+      {isBelowScrollView && <ScrollEdgeFade />}
       {children}
     </KeyboardStickyView>
   );

@@ -52,6 +52,6 @@ const styles = StyleSheet.create({
   header: { gap: 7, paddingHorizontal: SCREEN_MARGIN, paddingTop: 8, paddingBottom: 10 },
   shortHeader: { gap: 0, paddingTop: 5, paddingBottom: 4 },
   grabber: { alignSelf: 'center', width: 38, height: 5, borderRadius: PILL_RADIUS },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   title: { flex: 1 },
 });

@@ -42,7 +42,7 @@ export function ValueFormLayout({ children, keypad, onSave }: ValueFormLayoutPro
       <View onTouchStart={scrollToValue} style={[styles.keypad, { paddingTop: gap }]}>
         {keypad}
       </View>
-      <ActionBar>
+      <ActionBar isBelowScrollView={false}>
         <Button label="Save" onPress={onSave} />
       </ActionBar>
     </>

@@ -7,6 +7,7 @@ import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { PILL_RADIUS } from '@/theme/metrics';
+import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/theme/text-styles';
 import { useTheme } from '@/theme/use-theme';
 
 type ResultButtonProps = {
@@ -30,7 +31,7 @@ export function ResultButton({
   const content = (
     <>
       <Icon icon={icon} size={16} color={color} />
-      <Text variant="control" color={color}>
+      <Text variant="control" color={color} maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE}>
         {label}
       </Text>
     </>

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CategoryIllustration } from '@/components/illustrations/category-illustration';
+import { FittedText } from '@/components/quantity/fitted-text';
 import { QuantityText } from '@/components/quantity/quantity-text';
 import { Surface } from '@/components/surface';
-import { Text } from '@/components/text';
 import { useContentWidth } from '@/components/use-window-layout';
 import { createConversion } from '@/domain/converter/conversion';
 import { formatInUnit } from '@/domain/converter/format-conversion';
@@ -30,7 +30,11 @@ export function DecimalPlacesExample({
       style={styles.example}
     >
       <View style={styles.texts}>
-        <Text color="textMuted">For example, {getDisplayText(fromQuantity)} =</Text>
+        <FittedText
+          text={`For example, ${getDisplayText(fromQuantity)} =`}
+          variant="body"
+          maxWidth={maxWidth}
+        />
         <QuantityText quantity={toQuantity} fontSize={32} maxWidth={maxWidth} />
       </View>
       <CategoryIllustration categoryId={CONVERSION.categoryId} size={ILLUSTRATION_SIZE} />
