@@ -12,6 +12,7 @@ import type { ColorName } from '@/theme/themes';
 import { DimensionLine } from '../dimension-line';
 import { FittedText } from '../quantity/fitted-text';
 import { QuantityText } from '../quantity/quantity-text';
+import { estimateQuantityWidthInEm } from '../quantity/quantity-typography';
 import { Text } from '../text';
 
 export type CardQuantity = { quantity: FormattedQuantity; unitName: string };
