@@ -92,11 +92,6 @@ textarea,
   touch-action: pan-y !important;
 }
 
-/* A Modal covers the status bar, for which a browser reports no inset. */
-[role='dialog'] [aria-modal='true'] {
-  margin-top: var(--status-bar-height);
-}
-
 /* On a phone, a multiline input grows with its text. */
 textarea {
   field-sizing: content;
@@ -112,7 +107,15 @@ svg {
   flex-shrink: 0;
 }
 
-/* A route's backdrop covers the status bar on a phone. Its sheet is the backdrop's next sibling. */
-body:has(#root [aria-hidden='true'] + [aria-modal='true']) .status-bar {
-  background: rgb(0 0 0 / 41%);
+/* A sheet's backdrop, which the sheet follows. */
+[aria-hidden='true'][style*='background-color: rgba'] {
+  /* A Modal covers the status bar, for which a browser reports no inset. */
+  [role='dialog'] & + div {
+    margin-top: var(--status-bar-height);
+  }
+
+  /* A route starts below the status bar, which its backdrop dims on a phone. */
+  body:has(#root &) .status-bar {
+    background: rgb(0 0 0 / 41%);
+  }
 }
