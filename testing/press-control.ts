@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, type within } from '@testing-library/react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 
 import { advanceTime, TRANSITION_DURATION_MS } from './advance-time';
@@ -7,8 +7,9 @@ import { advanceTime, TRANSITION_DURATION_MS } from './advance-time';
 export async function pressControl(
   role: 'button' | 'radio' | 'switch' | 'checkbox',
   name: string | RegExp,
+  container: ReturnType<typeof within> = screen,
 ): Promise<void> {
-  await userEvent.press(screen.getByRole(role, { name }));
+  await userEvent.press(container.getByRole(role, { name }));
   await advanceTime(TRANSITION_DURATION_MS);
 }
 
