@@ -73,6 +73,17 @@ test('CSV import preview', async ({ page }) => {
   await captureState(page, 'csv-import-column-picker');
 });
 
+test('CSV import of a two-digit year and a long note', async ({ page }) => {
+  await openApp(page, { route: WEIGHT_ROUTE, storageEntries: STORAGE_ENTRIES });
+  await pickFile(page, `Date,kg,Note\n12/03/14,80,${'x'.repeat(300)}\n12/03/15,,\n12/03/16,79,`);
+  await captureState(page, 'csv-import-question-year');
+  await tapButton(page, /Year first/);
+  await page.getByText('Columns').waitFor();
+  await captureState(page, 'csv-import-preview-long-note');
+  await page.getByText('Cut to 280 characters').scrollIntoViewIfNeeded();
+  await captureState(page, 'csv-import-shortened-notes');
+});
+
 test('CSV import questions', async ({ page }) => {
   await openApp(page, { route: '/csv-import', storageEntries: STORAGE_ENTRIES });
   await pickFile(page, ACTIVITIES_CSV, 'Activities.csv');

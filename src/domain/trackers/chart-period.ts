@@ -1,5 +1,5 @@
-import { DAYS_PER_WEEK, getReadingDay } from './local-time';
-import type { ReadingTime } from './reading';
+import { DAYS_PER_WEEK, getLocalDay, getReadingDay } from './local-time';
+import type { Reading, ReadingTime } from './reading';
 
 export type ChartRange = '1m' | '3m' | '1y' | 'all';
 
@@ -10,6 +10,7 @@ export type ChartView = { range: ChartRange; periodIndex: number };
 export type ChartPeriod = { firstDay: number; lastDay: number };
 
 export const CURRENT_MONTH_VIEW: ChartView = { range: '1m', periodIndex: 0 };
+const ALL_TIME_VIEW: ChartView = { range: 'all', periodIndex: 0 };
 
 const RANGE_DAY_COUNTS = { '1m': 30, '3m': 91, '1y': 365 };
 
@@ -35,4 +36,16 @@ export function getViewContainingDay(range: ChartRange, day: number, today: numb
 
 export function hasReadingsBefore(readings: readonly ReadingTime[], day: number): boolean {
   return readings[0] !== undefined && getReadingDay(readings[0]) < day;
+}
+
+/** The current month, unless older readings exist and it has no line or they were added today. */
+export function getDefaultView(readings: readonly Reading[], today: number): ChartView {
+  const { firstDay } = getChartPeriod(CURRENT_MONTH_VIEW, readings, today);
+  const [oldestReading] = readings;
+  if (oldestReading === undefined || !hasReadingsBefore(readings, firstDay)) {
+    return CURRENT_MONTH_VIEW;
+  }
+  const hasLineInMonth = !hasReadingsBefore(readings.slice(-2), firstDay);
+  const isHistoryNew = getLocalDay(new Date(oldestReading.createdAt)) === today;
+  return hasLineInMonth && !isHistoryNew ? CURRENT_MONTH_VIEW : ALL_TIME_VIEW;
 }

@@ -1,8 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { buildReading, buildTracker } from '@testing/builders';
 import { openCsvFile, renderCsvImport, readStoredValues } from '@testing/csv-import-screen';
 import { readCsvFixture } from '@testing/csv-results';
+import { describeOnPlatform } from '@testing/describe-on-platform';
 import { pressButton, pressControl } from '@testing/press-control';
 
 describe('questions', () => {
@@ -36,6 +38,17 @@ describe('questions', () => {
     await pressButton('Import 1 reading');
 
     expect(await readStoredValues(services)).toEqual([80]);
+  });
+});
+
+describeOnPlatform('android', () => {
+  test('the back button returns to the previous question', async () => {
+    await openCsvFile(readCsvFixture('no-unit.csv'));
+    await pressButton('Pounds, lb');
+
+    await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(screen.getByText('Which unit is this?')).toBeOnTheScreen();
   });
 });
 

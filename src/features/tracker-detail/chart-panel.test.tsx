@@ -124,8 +124,17 @@ test.each([
   expect(countLines()).toBe(expectedCount);
 });
 
+test('opens an old history on all of its readings', async () => {
+  await renderTracker({ readings: readings.slice(0, 2) });
+
+  expect(getChart()).toHaveAccessibleName(/^Chart of 2 readings/);
+});
+
 describe('with no readings in range', () => {
-  beforeEach(() => renderTracker({ readings: readings.slice(0, 1) }));
+  beforeEach(async () => {
+    await renderTracker({ readings: readings.slice(0, 1) });
+    await pressControl('radio', '1 month');
+  });
 
   test('shows the empty state and the latest value', () => {
     expect(screen.getByText('No readings in this period')).toBeOnTheScreen();

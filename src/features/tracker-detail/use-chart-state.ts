@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 
 import { createChartModel, type ChartModel } from '@/domain/trackers/chart-model';
 import {
-  CURRENT_MONTH_VIEW,
+  getDefaultView,
   getViewContainingDay,
   type ChartRange,
   type ChartView,
@@ -25,7 +25,8 @@ export function useChartState(display: TrackerDisplay, projection: Projection | 
   const { tracker, readings } = display;
   const { today } = display.dateOptions;
   const playHaptic = useHaptics();
-  const [view, setView] = useState(CURRENT_MONTH_VIEW);
+  const [chosenView, setChosenView] = useState<ChartView | null>(null);
+  const view = chosenView ?? getDefaultView(readings, today);
   // An id stays valid when readings are added or deleted, which an index does not.
   const [selectedReadingId, setSelectedReadingId] = useState<string | null>(null);
   const { period, plot } = useMemo(
@@ -41,7 +42,7 @@ export function useChartState(display: TrackerDisplay, projection: Projection | 
   }
 
   function changeView(nextView: ChartView): void {
-    setView(nextView);
+    setChosenView(nextView);
     clearSelection();
   }
 
