@@ -6,6 +6,7 @@ import {
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
 
+import { truncateText } from '@/domain/truncate-text';
 import { applyOpacity } from '@/theme/apply-opacity';
 import { MIN_TOUCH_SIZE } from '@/theme/metrics';
 import { MAX_FONT_SCALE, TEXT_STYLES } from '@/theme/text-styles';
@@ -17,8 +18,15 @@ export type TextInputProps = NativeTextInputProps & { ref?: Ref<NativeTextInput>
 const SELECTION_OPACITY = Platform.OS === 'android' ? 0.35 : 1;
 
 /** A themed input with no frame. */
-export function TextInput({ style, ...inputProps }: TextInputProps): ReactElement {
+export function TextInput({ style, onChangeText, ...inputProps }: TextInputProps): ReactElement {
   const { colors, colorScheme } = useTheme();
+
+  // iOS applies maxLength only to edits that UIKit asks it to approve, and loading rejects a
+  // record whose text is too long.
+  function handleChangeText(text: string): void {
+    onChangeText?.(truncateText(text, inputProps.maxLength ?? Infinity));
+  }
+
   return (
     <NativeTextInput
       keyboardAppearance={colorScheme}
@@ -28,6 +36,7 @@ export function TextInput({ style, ...inputProps }: TextInputProps): ReactElemen
       selectionColor={applyOpacity(colors.accentFill, SELECTION_OPACITY)}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...inputProps}
+      onChangeText={handleChangeText}
       style={[styles.input, { color: colors.text }, style]}
     />
   );

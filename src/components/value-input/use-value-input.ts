@@ -48,11 +48,14 @@ export function useValueInput(
   const [keypadState, setKeypadState] = useState(() =>
     createValueKeypadState(createInitialFieldTexts(initialValueBase, trackerUnit), unit),
   );
-  const [isSubmitRejected, setIsSubmitRefused] = useState(false);
+  const [isSubmitRejected, setIsSubmitRejected] = useState(false);
+  const [hasEnteredValue, setHasEnteredValue] = useState(false);
   const { shakeStyle, startShake } = useShake();
   const { fieldTexts } = keypadState;
   const value = parseFieldTexts(fieldTexts, unit);
-  const { valueBase, errorMessage } = parseValueInput(fieldTexts, trackerUnit, initialValueBase);
+  // An entered 1.23 is 1.23, even where an `initialValueBase` of 1.2345 has the same fields.
+  const prefilledValueBase = hasEnteredValue ? null : initialValueBase;
+  const { valueBase, errorMessage } = parseValueInput(fieldTexts, trackerUnit, prefilledValueBase);
 
   const pressKey = useStableCallback((key: KeypadKey) => {
     const nextState = applyKey(keypadState, key, unit);
@@ -63,18 +66,22 @@ export function useValueInput(
     }
     playHaptic('key-press');
     setKeypadState(nextState);
-    setIsSubmitRefused(false);
+    if (key !== 'next-field') {
+      setHasEnteredValue(true);
+    }
+    setIsSubmitRejected(false);
   });
 
   function setRulerValue(rulerValue: number): void {
     playHaptic('tick');
+    setHasEnteredValue(true);
     setKeypadState(createValueKeypadState(createInputFieldTexts(rulerValue, unit), unit));
   }
 
   function submitValue(): number | null {
     if (valueBase === null) {
       playHaptic('error');
-      setIsSubmitRefused(true);
+      setIsSubmitRejected(true);
     }
     return valueBase;
   }

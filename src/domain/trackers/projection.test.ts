@@ -22,9 +22,16 @@ test.each([
 
 test.each([
   ['a span of 7 days', { '2027-01-02': 81, '2027-01-05': 81, '2027-01-09': 80 }],
+  ['a third reading dated tomorrow', { '2027-01-02': 81, '2027-01-09': 81, '2027-01-10': 80 }],
   ['a third reading 89 days ago', { '2026-10-12': 82, '2027-01-01': 81, '2027-01-09': 80 }],
 ])('projects 3 readings with %s', (_description, valueBaseByDate) => {
   expect(projectReadings(valueBaseByDate)).not.toBeNull();
+});
+
+test('leaves a reading that a wrong clock dated years ahead out of the fit', () => {
+  const projection = projectReadings({ ...buildTenDays(81, 80.5, 80), '2037-01-09': 80 });
+
+  expect(projection.dailySlope).toBeCloseTo(-0.1, 12);
 });
 
 test('leaves readings older than 90 days out of the fit', () => {

@@ -23,13 +23,16 @@ function getFirstWindowDay(today: number): number {
   return today - PROJECTION_WINDOW_DAY_COUNT + 1;
 }
 
-/** The points that a projection fits: those of the 90 days up to `today`. */
+/**
+ * The points that a projection fits: those of the 90 days up to `today`. After a flight west a
+ * reading can be dated tomorrow, while a later date comes from a wrong clock.
+ */
 export function createRecentSeries(
   readings: readonly Measurement[],
   trackerUnit: TrackerUnit,
   today: number,
 ): SeriesPoint[] {
-  return createPeriodSeries(readings, trackerUnit, getFirstWindowDay(today), Infinity);
+  return createPeriodSeries(readings, trackerUnit, getFirstWindowDay(today), today + 1);
 }
 
 export function hasReadingsBeforeWindow(readings: readonly Measurement[], today: number): boolean {

@@ -115,6 +115,25 @@ describe('a new reading', () => {
     expect(screen.getByLabelText('Note')).toHaveProp('maxLength', 280);
   });
 
+  test('stays loadable when the input delivers a note over the limit', async () => {
+    const services = await renderNewReading();
+    pressKeys('80');
+
+    fireEvent.changeText(screen.getByLabelText('Note'), 'x'.repeat(300));
+    await pressButton('Save');
+
+    expect(await readStoredReadings(services)).toMatchObject([{ note: 'x'.repeat(280) }]);
+  });
+
+  test('stores a typed value that equals the rounded last value as it was typed', async () => {
+    const services = await renderNewReading({ readings: [{ ...READING, valueBase: 79.8323 }] });
+
+    pressKeys('79.83');
+    await pressButton('Save');
+
+    expect((await readStoredReadings(services)).at(-1).valueBase).toBe(79.83);
+  });
+
   test('is rejected at once when 50,000 readings are stored', async () => {
     const readings = Array.from({ length: 50_000 }, (_, index) => ({
       ...READING,
@@ -137,6 +156,18 @@ describe('a saved reading', () => {
     expect(await readStoredReadings(services)).toEqual([
       { ...READING, note: 'after lunch', updatedAt: expect.stringContaining('2027-01-09T09:41') },
     ]);
+  });
+
+  test('that a wrong clock dated in the future can still be edited', async () => {
+    const services = await renderTracker({
+      initialUrl: `${NEW_READING_URL}&readingId=reading-1`,
+      readings: [{ ...READING, takenAt: '2037-01-08T07:00:00.000Z' }],
+    });
+
+    pressKeys('79');
+    await pressButton('Save');
+
+    expect(await readStoredReadings(services)).toMatchObject([{ valueBase: 79 }]);
   });
 
   test('keeps its exact value when only the date changes', async () => {
@@ -188,6 +219,15 @@ describe('a saved reading', () => {
 
     expect(screen).toHavePathname('/');
   });
+});
+
+test('opening the editor withdraws an earlier Undo', async () => {
+  await renderSavedReading();
+  await pressButton('Delete reading');
+
+  await pressButton('Add reading to Weight');
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
 });
 
 describe('closing', () => {

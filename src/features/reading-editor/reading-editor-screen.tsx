@@ -1,8 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
 import { DashboardRedirect } from '@/components/screen/dashboard-redirect';
 import { LimitSheet } from '@/components/sheet/limit-sheet';
+import { hideToast } from '@/components/toast/show-toast';
 import { formatReadingCount } from '@/domain/trackers/format-tracker-value';
 import { MAX_READING_COUNT } from '@/domain/trackers/reading';
 import { useInitialSelection } from '@/hooks/use-initial-selection';
@@ -21,6 +22,8 @@ export function ReadingEditorScreen(): ReactElement {
   const readings = useInitialSelection((state) => selectTrackerReadings(state, trackerId));
   const canAddReading = useInitialSelection(selectCanAddReading);
   const { closeScreen } = useScreenNavigation();
+  // An earlier toast's Undo could delete this reading, or use the last room for it, before Save.
+  useEffect(hideToast, []);
 
   const reading = readingId === undefined ? null : readings.find(({ id }) => id === readingId);
   if (display === null || reading === undefined) {

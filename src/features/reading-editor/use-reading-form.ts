@@ -30,11 +30,12 @@ export function useReadingForm(
   const input = useValueInput(tracker, (reading ?? readings.at(-1))?.valueBase ?? null, playHaptic);
   const [initialTime] = useState<ReadingTime>(() => reading ?? createReadingTime(new Date()));
   const [readingTime, setReadingTime] = useState(initialTime);
+  const isTimeEdited = readingTime.takenAt !== initialTime.takenAt;
   const [isFuture, setIsFuture] = useState(false);
   const initialNote = reading?.note ?? '';
   const [note, setNote] = useState(initialNote);
   const { saveReading, requestDeletion } = useReadingActions(
-    input.isEdited || readingTime.takenAt !== initialTime.takenAt || note !== initialNote,
+    input.isEdited || isTimeEdited || note !== initialNote,
   );
 
   function changeReadingTime(nextTime: ReadingTime): void {
@@ -48,7 +49,8 @@ export function useReadingForm(
       return;
     }
     const now = new Date();
-    if (isFutureTime(readingTime, now)) {
+    // A time that is left as it was stays valid after the device's clock is set back.
+    if (isTimeEdited && isFutureTime(readingTime, now)) {
       setIsFuture(true);
       playHaptic('error');
       return;
