@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useImperativeHandle, type ReactElement, type ReactNode, type Ref } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -15,6 +15,7 @@ export type SheetPanelProps = SheetHeaderProps & {
   isFullHeight?: boolean;
   /** Called once the sheet is off screen. `onClose` then waits for a call of `finishClosing`. */
   onHide?: (finishClosing: () => void) => void;
+  closeSheetRef?: Ref<CloseSheet>;
   children: (closeSheet: CloseSheet) => ReactNode;
 };
 
@@ -26,6 +27,7 @@ export function SheetPanel({
   children,
   onClose,
   onHide = (finishClosing) => finishClosing(),
+  closeSheetRef,
   ...headerProps
 }: SheetPanelProps): ReactElement {
   const { colors, backdropColor } = useTheme();
@@ -37,6 +39,7 @@ export function SheetPanel({
       afterClose?.();
     }),
   );
+  useImperativeHandle(closeSheetRef, () => closeSheet);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: 1 - offsetY.get() / windowHeight }));
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
 

@@ -54,6 +54,7 @@ test("closes on Android's back button", async () => {
   await openUnitPicker();
 
   fireEvent(screen.getByLabelText('Search units'), 'requestClose');
+  await advanceTime(200);
 
   expect(screen.queryByLabelText('Search units')).not.toBeOnTheScreen();
 });

@@ -1,0 +1,13 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildReadings } from '@testing/tracker-fixtures';
+import { renderTracker } from '@testing/tracker-screen';
+
+test('leaves taps to its unit picker while the keyboard is open', async () => {
+  await renderTracker({ readings: buildReadings({ '2027-01-09': 80 }) });
+
+  const readingList = screen.UNSAFE_root.findAllByType('RCTScrollView').at(-1);
+
+  expect(readingList).toContainElement(screen.getByLabelText(/^Display unit/));
+  expect(readingList).toHaveProp('keyboardShouldPersistTaps', 'handled');
+});
