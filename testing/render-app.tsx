@@ -1,6 +1,5 @@
-import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { renderRouter, screen } from 'expo-router/testing-library';
 import type { PropsWithChildren, ReactElement } from 'react';
-import type { EdgeInsets } from 'react-native-safe-area-context';
 
 import { ServicesContext } from '@/services/use-services';
 
@@ -11,25 +10,14 @@ import { createFakeServices, type FakeServices } from './fake-services';
 type RenderAppOptions = {
   services?: FakeServices;
   initialUrl?: string;
-  safeAreaInsets?: Partial<EdgeInsets>;
   /** Start time of the fake clock, as an ISO 8601 string. */
   now?: string;
 };
-
-function reportSafeAreaInsets(safeAreaInsets: Partial<EdgeInsets>): void {
-  const insets = { top: 0, right: 0, bottom: 0, left: 0, ...safeAreaInsets };
-  for (const provider of screen.UNSAFE_root.findAll(
-    (node) => node.type === 'RNCSafeAreaProvider',
-  )) {
-    fireEvent(provider, 'insetsChange', { nativeEvent: { insets } });
-  }
-}
 
 /** Renders the real routes under fake timers, and resolves when the first screen shows text. */
 export async function renderApp({
   services = createFakeServices(),
   initialUrl = '/',
-  safeAreaInsets,
   now,
 }: RenderAppOptions = {}): Promise<FakeServices> {
   function ServicesProvider({ children }: PropsWithChildren): ReactElement {
@@ -42,9 +30,6 @@ export async function renderApp({
   renderRouter('./src/app', { initialUrl, wrapper: ServicesProvider });
   await advanceTime(0);
   await screen.findAllByText(/./, { includeHiddenElements: true });
-  if (safeAreaInsets !== undefined) {
-    reportSafeAreaInsets(safeAreaInsets);
-  }
   await advanceTime(FRAME_DURATION_MS);
   return services;
 }

@@ -61,7 +61,7 @@ function formatField(
 }
 
 /** Pads the integer part of a minutes or seconds field to two digits: "3.5" becomes "03.5". */
-export function padClockField(numberText: string): string {
+function padClockField(numberText: string): string {
   return numberText.replace(/^\d(?!\d)/, '0$&');
 }
 
