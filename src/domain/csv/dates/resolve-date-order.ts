@@ -3,6 +3,8 @@ import type { CalendarDate, DateOrder } from './parse-calendar-date';
 import type { DatedRow } from './read-row-dates';
 
 const YEAR_LAST_ORDERS: readonly DateOrder[] = ['day-first', 'month-first'];
+/** Monthly readings have about the same span in either order. */
+const MAX_SPAN_RATIO = 2;
 
 function getTimeMs({ year, month, day }: CalendarDate): number {
   return Date.UTC(year, month - 1, day);
@@ -20,7 +22,8 @@ function computeSpanMs(timesMs: readonly number[]): number {
 
 /**
  * Nearly every date with a two-digit year is valid with the year at either end: "26/03/14". The
- * year can be first only if that fits most rows, and puts them closer to each other or to today.
+ * year can be first only if that fits most rows, and either keeps them about as close to each other
+ * or puts them closer to today.
  */
 function isYearFirstPlausible(datedRows: readonly DatedRow[], yearLastOrder: DateOrder): boolean {
   const yearFirstTimesMs = listDates(datedRows, 'year-first').map(getTimeMs);
@@ -30,7 +33,7 @@ function isYearFirstPlausible(datedRows: readonly DatedRow[], yearLastOrder: Dat
   const yearLastTimesMs = listDates(datedRows, yearLastOrder).map(getTimeMs);
   const nowMs = Date.now();
   return (
-    computeSpanMs(yearFirstTimesMs) < computeSpanMs(yearLastTimesMs) ||
+    computeSpanMs(yearFirstTimesMs) < MAX_SPAN_RATIO * computeSpanMs(yearLastTimesMs) ||
     computeSpanMs([...yearFirstTimesMs, nowMs]) < computeSpanMs([...yearLastTimesMs, nowMs])
   );
 }
