@@ -15,9 +15,12 @@ type Column = { columnIndex: number; name: string; unitId: UnitId | null; isDeri
 /** Marks a figure that is computed from the measurement: "Weight (trend)". */
 const DERIVED_VALUE_PATTERN =
   /trend|tend[ae]n|change|anderung|varia|delta|diff|loss|lost|gain|goal|target|ziel|lean|fat.?free|fettfrei/;
+/** These mark one only in brackets: "Weight (7-day average)", but not Google Fit's "Average weight". */
+const DERIVED_QUALIFIER_PATTERN = /[([].*\b(?:avg|average|smoothed|muscle|bone|fat|water)\b/;
 
 export function isDerivedHeader(headerText: string): boolean {
-  return DERIVED_VALUE_PATTERN.test(normalizeText(headerText));
+  const text = normalizeText(headerText);
+  return DERIVED_VALUE_PATTERN.test(text) || DERIVED_QUALIFIER_PATTERN.test(text);
 }
 
 /** The ways in which a header can name the measurement, best first. */

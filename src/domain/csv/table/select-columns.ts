@@ -20,19 +20,22 @@ function getOnlyIndex(columnIndexes: readonly number[]): number | null {
 }
 
 function findDateColumn(table: CsvTable): number | null {
-  const namedIndex = table.headers.findIndex(
-    (header, columnIndex) =>
-      isDateOrTimeHeader(header) &&
+  const plainDateIndex = findNamedColumn(table, new Set(['date']));
+  const namedIndexes = [...table.headers.keys()].filter(
+    (columnIndex) =>
+      isDateOrTimeHeader(table.headers[columnIndex] ?? '') &&
       sampleNumericCells(table, columnIndex).some((cell) => parseDateCell(cell)?.dates),
   );
-  if (namedIndex !== -1) {
+  // Beside "Date", a "Start date" is that of a diet or a training plan.
+  const namedIndex = namedIndexes.find((index) => index === plainDateIndex) ?? namedIndexes[0];
+  if (namedIndex !== undefined) {
     return namedIndex;
   }
   const datedIndexes = [...table.headers.keys()].filter((columnIndex) =>
     sampleNumericCells(table, columnIndex).some((cell) => parseDateTimeText(cell)?.dates),
   );
   // A "Date" column that cannot be read is reported as such, and not replaced by a date of birth.
-  return findNamedColumn(table, new Set(['date'])) ?? getOnlyIndex(datedIndexes);
+  return plainDateIndex ?? getOnlyIndex(datedIndexes);
 }
 
 function findValueColumn(

@@ -4,6 +4,8 @@ describe('columns', () => {
   test.each([
     'Weight trend',
     'Weight (trend)',
+    'Weight (7-day avg)',
+    'Weight (muscle)',
     'Weight change (kg)',
     'Fat-free Body Weight(kg)',
     'Goal weight',
@@ -15,6 +17,12 @@ describe('columns', () => {
 
   test('asks when two columns name the measurement equally', () => {
     expect(parseCsv('Date,Weight (AM),Weight (PM)\n2026-03-14,80,81').status).toBe('needs-columns');
+  });
+
+  test('prefers "Date" to an earlier "Start date"', () => {
+    expect(describeCsvReadings('Start date,Date,kg\n2026-01-01,2026-03-14,80')).toEqual([
+      '2026-03-14 00:00 80',
+    ]);
   });
 
   test('follows the chosen columns', () => {
