@@ -79,7 +79,7 @@ test('holding a dragged card at the bottom edge scrolls the grid', async ({ page
 test('a new card scrolls into view', async ({ page }) => {
   await openDashboard(page, Array(8).fill('wide'));
 
-  for (const buttonName of ['Add card', 'Choose units', 'Choose size', 'Add card']) {
+  for (const buttonName of ['Add card', 'Length', 'Choose size', 'Add card']) {
     await tapButton(page, buttonName);
   }
 

@@ -11,9 +11,8 @@ import { tapButton, tapControl } from '../support/tap-control';
 test('fresh install', async ({ page }) => {
   await openApp(page);
   await tapButton(page, 'Add card');
-  await tapButton(page, 'Volume');
   await captureState(page, 'card-editor-category');
-  await tapButton(page, 'Choose units');
+  await tapButton(page, 'Volume');
   await captureState(page, 'card-editor-units');
   await tapButton(page, 'Ingredient: None');
   await tapControl(page, 'radio', 'Plain flour');
@@ -29,8 +28,6 @@ test('fresh install', async ({ page }) => {
   await tapButton(page, 'Add card');
   await tapControl(page, 'radio', 'Tracker');
   await captureState(page, 'card-editor-no-trackers');
-  await tapButton(page, 'New tracker');
-  await captureState(page, 'card-editor-new-tracker');
   await tapButton(page, 'Custom');
   await tapButton(page, 'Choose size');
   await captureState(page, 'card-editor-tracker-name-error');
@@ -47,6 +44,9 @@ test('existing data', async ({ page }) => {
   await tapButton(page, 'Add card');
   await tapControl(page, 'radio', 'Tracker');
   await captureState(page, 'card-editor-trackers');
+  await tapButton(page, 'New tracker');
+  await captureState(page, 'card-editor-new-tracker');
+  await tapButton(page, 'Back');
   await tapButton(page, /^My weight, /);
   await tapButton(page, 'Large');
   await captureState(page, 'card-editor-tracker-size');

@@ -8,16 +8,22 @@ import { TileGrid } from './tile-grid';
 
 type CategoryGridProps = {
   selectedCategoryId?: CategoryId;
+  isLarge?: boolean;
   onSelect: (categoryId: CategoryId) => void;
 };
 
 const TILES = CATEGORY_IDS.map((id) => ({ id, name: getCategory(id).name, color: id }));
 
-export function CategoryGrid({ selectedCategoryId, onSelect }: CategoryGridProps): ReactElement {
+export function CategoryGrid({
+  selectedCategoryId,
+  isLarge,
+  onSelect,
+}: CategoryGridProps): ReactElement {
   return (
     <TileGrid
       tiles={TILES}
       selectedId={selectedCategoryId}
+      isLarge={isLarge}
       onSelect={onSelect}
       renderIllustration={({ id }, size) => <CategoryIllustration categoryId={id} size={size} />}
     />

@@ -13,6 +13,8 @@ type Tile<Id> = { id: Id; name: string; color: CategoryId };
 type TileGridProps<Id> = {
   tiles: readonly Tile<Id>[];
   selectedId?: Id;
+  /** For a grid that has a screen to itself. */
+  isLarge?: boolean;
   onSelect: (id: Id) => void;
   renderIllustration: (tile: Tile<Id>, size: number) => ReactElement;
 };
@@ -26,10 +28,12 @@ const MIN_TILE_WIDTH = 84;
 export function TileGrid<Id extends string>({
   tiles,
   selectedId,
+  isLarge = false,
   onSelect,
   renderIllustration,
 }: TileGridProps<Id>): ReactElement {
-  const illustrationSize = useIsShortWindow() ? 46 : 56;
+  const tallWindowSize = isLarge ? 80 : 56;
+  const illustrationSize = useIsShortWindow() ? 46 : tallWindowSize;
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const rowWidth = useContentWidth() + TILE_GAP;
   const fittingColumnCount = Math.floor(rowWidth / (MIN_TILE_WIDTH * fontScale + TILE_GAP));

@@ -9,14 +9,7 @@ import { renderAppWithState } from '@testing/stored-state';
 describe('acceptance check 2: converter', () => {
   test('a new length card converts 5 ft 11 in to 180.34 cm', async () => {
     await renderApp();
-    for (const label of [
-      'Add card',
-      'Length',
-      'Choose units',
-      'Choose size',
-      'Add card',
-      /^Length:/,
-    ]) {
+    for (const label of ['Add card', 'Length', 'Choose size', 'Add card', /^Length:/]) {
       fireEvent.press(await screen.findByLabelText(label));
     }
 

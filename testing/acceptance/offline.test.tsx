@@ -39,7 +39,7 @@ describe('acceptance check 12: offline', () => {
   test('adding a card and converting make no network call', async () => {
     const services = await renderApp();
 
-    await pressButtons('Add card', 'Length', 'Choose units', 'Choose size', 'Add card');
+    await pressButtons('Add card', 'Length', 'Choose size', 'Add card');
     fireEvent.press(getCard('Length'));
     pressKeys('5→11');
     await pressButton(/^To unit/);

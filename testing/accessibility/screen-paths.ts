@@ -14,7 +14,7 @@ export const SCREEN_PATHS: ScreenPath[] = [
   { name: 'new dashboard', route: '/dashboard-editor' },
   { name: 'card category', route: '/card-editor' },
   { name: 'card units', route: '/card-editor?cardId=cooking-0' },
-  { name: 'card size', route: '/card-editor', controlLabels: ['Choose units', 'Choose size'] },
+  { name: 'card size', route: '/card-editor', controlLabels: ['Length', 'Choose size'] },
   { name: 'tracker choice', route: '/card-editor', controlLabels: ['Tracker'] },
   { name: 'new tracker', route: '/card-editor', controlLabels: ['Tracker', 'New tracker'] },
   { name: 'converter', route: '/converter/everyday-4' },

@@ -15,7 +15,7 @@ import { NewCardSheet } from './new-card-sheet';
 
 /** Edits the converter card `cardId` or, without one, adds a card to the active dashboard. */
 export function CardEditorScreen(): ReactElement {
-  const { cardId } = useLocalSearchParams<{ cardId?: string }>();
+  const { cardId, kind } = useLocalSearchParams<{ cardId?: string; kind?: string }>();
   const { closeScreen } = useScreenNavigation();
   const card = useAppSelector((state) => selectCardById(state, cardId ?? ''));
   const dashboardId = useAppSelector(selectActiveDashboardId);
@@ -34,5 +34,10 @@ export function CardEditorScreen(): ReactElement {
       />
     );
   }
-  return <NewCardSheet dashboardId={dashboardId} />;
+  return (
+    <NewCardSheet
+      dashboardId={dashboardId}
+      initialKind={kind === 'tracker' ? 'tracker' : 'converter'}
+    />
+  );
 }

@@ -15,7 +15,6 @@ describe('a converter card', () => {
     await renderNewCard();
 
     await pressButton('Temperature');
-    await pressButton('Choose units');
 
     expect(screen.getByLabelText(/^Temperature: /)).toHaveAccessibleName(
       'Temperature: 350 degrees Fahrenheit is 176.67 degrees Celsius',
@@ -24,7 +23,7 @@ describe('a converter card', () => {
 
   test('is added last, with the chosen units and size', async () => {
     const services = await renderNewCard(buildState({ cards: buildNumberedCards(['small']) }));
-    await pressButton('Choose units');
+    await pressButton('Length');
     await pressButton('To unit: Centimetres');
     await pressControl('radio', 'Metres');
     await pressButton('Choose size');
@@ -43,7 +42,6 @@ describe('a converter card', () => {
   test('can convert cups of an ingredient to grams', async () => {
     await renderNewCard();
     await pressButton('Volume');
-    await pressButton('Choose units');
 
     await pressButton('Ingredient: None');
     await pressControl('radio', 'Plain flour');
@@ -56,14 +54,14 @@ describe('a converter card', () => {
   test('offers no ingredient for a length', async () => {
     await renderNewCard();
 
-    await pressButton('Choose units');
+    await pressButton('Length');
 
     expect(screen.queryByLabelText(/^Ingredient/)).toBeNull();
   });
 
   test('keeps its title after going back a step', async () => {
     await renderNewCard();
-    await pressButton('Choose units');
+    await pressButton('Length');
     await userEvent.paste(screen.getByLabelText('Title (optional)'), 'Shelf');
     await pressButton('Choose size');
 
@@ -72,9 +70,20 @@ describe('a converter card', () => {
     expect(screen.getByLabelText('Title (optional)')).toHaveDisplayValue('Shelf');
   });
 
+  test('keeps its units when its category is chosen again', async () => {
+    await renderNewCard();
+    await pressButton('Temperature');
+    await pressButton('Swap units');
+    await pressButton('Back');
+
+    await pressButton('Temperature');
+
+    expect(screen.getByLabelText('From unit: Degrees Celsius')).toBeOnTheScreen();
+  });
+
   test('is added once by a double tap', async () => {
     await renderNewCard();
-    await pressButton('Choose units');
+    await pressButton('Length');
     await pressButton('Choose size');
 
     await doublePressButton('Add card');
@@ -99,11 +108,22 @@ describe('a tracker card', () => {
     });
   });
 
-  test('can create its tracker', async () => {
-    await renderNewCard();
+  test('can create another tracker', async () => {
+    await renderNewCard(buildState({ trackers: [buildTracker()] }));
     await pressControl('radio', 'Tracker');
 
     await pressButton('New tracker');
+    await pressButton('Height');
+    await pressButton('Choose size');
+    await pressButton('Add card');
+
+    expect(getCardTitles()).toEqual(['Height']);
+  });
+
+  test('can create the first tracker', async () => {
+    await renderNewCard();
+    await pressControl('radio', 'Tracker');
+
     await pressButton('Waist');
     await pressButton('Choose size');
     await pressButton('Add card');
@@ -114,7 +134,6 @@ describe('a tracker card', () => {
   test('creates no tracker when the sheet closes before the last step', async () => {
     const services = await renderNewCard();
     await pressControl('radio', 'Tracker');
-    await pressButton('New tracker');
     await pressButton('Choose size');
 
     await pressButton('Close');
@@ -125,7 +144,6 @@ describe('a tracker card', () => {
   test('needs a name for a custom tracker', async () => {
     await renderNewCard();
     await pressControl('radio', 'Tracker');
-    await pressButton('New tracker');
     await pressButton('Custom');
 
     await pressButton('Choose size');
@@ -147,5 +165,5 @@ test('a full dashboard shows the limit instead of the form', async () => {
   await renderNewCard(buildState({ cards: buildNumberedCards(Array(40).fill('small')) }));
 
   expect(screen.getByText(/A dashboard holds up to 40 cards/)).toBeOnTheScreen();
-  expect(screen.queryByText('Choose units')).toBeNull();
+  expect(screen.queryByText('What do you convert?')).toBeNull();
 });

@@ -2,11 +2,14 @@ import { useState, type ReactElement } from 'react';
 
 import { SegmentedControl } from '@/components/segmented-control';
 import { SheetScreen } from '@/components/sheet/sheet-screen';
-import type { CardSize } from '@/domain/dashboards/card';
+import type { Card, CardSize } from '@/domain/dashboards/card';
 import type { Tracker } from '@/domain/trackers/tracker';
+import type { CategoryId } from '@/domain/units/category-id';
 import { useDiscardConfirmation } from '@/hooks/use-discard-confirmation';
+import { useInitialSelection } from '@/hooks/use-initial-selection';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { useAppDispatch } from '@/store/store-hooks';
+import { selectTrackers } from '@/store/trackers-slice';
 
 import { saveCardDraft, type CardDraft } from './card-draft';
 import { CategoryStep } from './category-step';
@@ -20,22 +23,40 @@ type Step = { previousStep?: Step } & (
   { name: 'category' | 'units' | 'tracker' | 'new-tracker' } | { name: 'size'; draft: CardDraft }
 );
 
+type NewCardSheetProps = { dashboardId: string; initialKind: Card['kind'] };
+
 const KIND_OPTIONS = [
-  { value: 'category', label: 'Converter' },
+  { value: 'converter', label: 'Converter' },
   { value: 'tracker', label: 'Tracker' },
 ] as const;
 
-export function NewCardSheet({ dashboardId }: { dashboardId: string }): ReactElement {
+export function NewCardSheet({ dashboardId, initialKind }: NewCardSheetProps): ReactElement {
   const dispatch = useAppDispatch();
   const { closeScreen } = useScreenNavigation();
-  const [step, setStep] = useState<Step>({ name: 'category' });
-  const { converterDraft, setConverterDraft, newTracker, setNewTracker, hasTypedText } =
-    useNewCardDrafts();
+  const hasTrackers = useInitialSelection((state) => selectTrackers(state).length > 0);
+  const firstSteps: Record<Card['kind'], Step> = {
+    converter: { name: 'category' },
+    tracker: { name: hasTrackers ? 'tracker' : 'new-tracker' },
+  };
+  const [step, setStep] = useState(firstSteps[initialKind]);
+  const {
+    converterDraft,
+    setConverterDraft,
+    setCategory,
+    newTracker,
+    setNewTracker,
+    hasTypedText,
+  } = useNewCardDrafts();
   const allowClosing = useDiscardConfirmation(hasTypedText);
   const { previousStep } = step;
 
   function openStep(nextStep: Step): void {
     setStep({ ...nextStep, previousStep: step });
+  }
+
+  function handleCategoryChosen(categoryId: CategoryId): void {
+    setCategory(categoryId);
+    openStep({ name: 'units' });
   }
 
   function handleTrackerChosen(tracker: Tracker): void {
@@ -49,26 +70,21 @@ export function NewCardSheet({ dashboardId }: { dashboardId: string }): ReactEle
   }
 
   const kindControl = (
-    <SegmentedControl<'category' | 'tracker'>
+    <SegmentedControl<Card['kind']>
       label="Kind of card"
       options={KIND_OPTIONS}
-      selectedValue={step.name === 'tracker' ? 'tracker' : 'category'}
-      onChange={(name) => setStep({ name })}
+      selectedValue={step.name === 'category' ? 'converter' : 'tracker'}
+      onChange={(kind) => setStep(firstSteps[kind])}
     />
   );
   return (
     <SheetScreen
-      title={step.name === 'new-tracker' ? 'New tracker' : 'New card'}
+      title={step.name === 'new-tracker' && hasTrackers ? 'New tracker' : 'New card'}
       onBack={previousStep && (() => setStep(previousStep))}
       onClose={closeScreen}
     >
       {step.name === 'category' && (
-        <CategoryStep
-          header={kindControl}
-          conversion={converterDraft.conversion}
-          onChange={(conversion) => setConverterDraft({ ...converterDraft, conversion })}
-          onSubmit={() => openStep({ name: 'units' })}
-        />
+        <CategoryStep header={kindControl} onSelect={handleCategoryChosen} />
       )}
       {step.name === 'units' && (
         <ConverterForm
@@ -87,6 +103,7 @@ export function NewCardSheet({ dashboardId }: { dashboardId: string }): ReactEle
       )}
       {step.name === 'new-tracker' && (
         <NewTrackerStep
+          header={!hasTrackers && kindControl}
           tracker={newTracker}
           onChange={setNewTracker}
           onSubmit={handleTrackerChosen}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { Button } from '@/components/button';
 import { ActionBar } from '@/components/screen/action-bar';
@@ -9,13 +9,19 @@ import type { Tracker } from '@/domain/trackers/tracker';
 import { useLocale } from '@/hooks/use-locale';
 
 type NewTrackerStepProps = {
+  header: ReactNode;
   tracker: Tracker;
   onChange: (tracker: Tracker) => void;
   /** Called only with a valid tracker. */
   onSubmit: (tracker: Tracker) => void;
 };
 
-export function NewTrackerStep({ tracker, onChange, onSubmit }: NewTrackerStepProps): ReactElement {
+export function NewTrackerStep({
+  header,
+  tracker,
+  onChange,
+  onSubmit,
+}: NewTrackerStepProps): ReactElement {
   const { regionCode } = useLocale();
   const [isErrorVisible, setIsErrorVisible] = useState(false);
   const nameError = getTrackerNameError(tracker.name);
@@ -31,6 +37,7 @@ export function NewTrackerStep({ tracker, onChange, onSubmit }: NewTrackerStepPr
   return (
     <>
       <ScreenScrollView hasActionBar>
+        {header}
         <TrackerForm
           isNew
           tracker={tracker}

@@ -3,14 +3,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
-import { EmptyState } from '@/components/empty-state';
-import { EmptyTrackerIllustration } from '@/components/illustrations/empty-tracker-illustration';
 import { ListSection } from '@/components/list/list-section';
 import { ActionBar } from '@/components/screen/action-bar';
 import { ScreenScrollView } from '@/components/screen/screen-scroll-view';
 import { Text } from '@/components/text';
 import { TrackerRow } from '@/components/tracker-row';
-import { useIsShortWindow } from '@/components/use-window-layout';
 import { TRACKER_LIMIT_MESSAGE, type Tracker } from '@/domain/trackers/tracker';
 import { useNumberFormat } from '@/hooks/use-number-format';
 import { selectReadingsByTrackerId } from '@/store/readings-slice';
@@ -28,30 +25,21 @@ export function TrackerStep({ header, onSelect, onCreate }: TrackerStepProps): R
   const readingsByTrackerId = useAppSelector(selectReadingsByTrackerId);
   const canAddTracker = useAppSelector(selectCanAddTracker);
   const formatOptions = useNumberFormat();
-  const illustrationWidth = useIsShortWindow() ? 200 : 280;
   return (
     <>
       <ScreenScrollView hasActionBar>
         {header}
-        {trackers.length === 0 ? (
-          <EmptyState
-            illustration={<EmptyTrackerIllustration color="weight" width={illustrationWidth} />}
-            title="No trackers yet"
-            message="Follow your weight, your runs or anything else you measure, and see how it changes."
-          />
-        ) : (
-          <ListSection title="Your trackers">
-            {trackers.map((tracker) => (
-              <TrackerRow
-                key={tracker.id}
-                tracker={tracker}
-                readings={readingsByTrackerId[tracker.id] ?? []}
-                formatOptions={formatOptions}
-                onPress={() => onSelect(tracker)}
-              />
-            ))}
-          </ListSection>
-        )}
+        <ListSection title="Your trackers">
+          {trackers.map((tracker) => (
+            <TrackerRow
+              key={tracker.id}
+              tracker={tracker}
+              readings={readingsByTrackerId[tracker.id] ?? []}
+              formatOptions={formatOptions}
+              onPress={() => onSelect(tracker)}
+            />
+          ))}
+        </ListSection>
       </ScreenScrollView>
       <ActionBar>
         {canAddTracker ? (

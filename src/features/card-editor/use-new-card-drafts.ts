@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { createDefaultConversion } from '@/domain/converter/conversion';
 import { createTrackerDraft, getDefaultTrackerName } from '@/domain/trackers/create-tracker';
 import type { Tracker } from '@/domain/trackers/tracker';
+import type { CategoryId } from '@/domain/units/category-id';
 import { useLocale } from '@/hooks/use-locale';
 
 import type { ConverterDraft } from './card-draft';
@@ -10,6 +11,8 @@ import type { ConverterDraft } from './card-draft';
 type NewCardDrafts = {
   converterDraft: ConverterDraft;
   setConverterDraft: (draft: ConverterDraft) => void;
+  /** A different category starts with its default units. */
+  setCategory: (categoryId: CategoryId) => void;
   newTracker: Tracker;
   setNewTracker: (tracker: Tracker) => void;
   hasTypedText: boolean;
@@ -28,5 +31,20 @@ export function useNewCardDrafts(): NewCardDrafts {
     converterDraft.title !== '' ||
     newTracker.name !== getDefaultTrackerName(newTracker.type) ||
     (newTracker.categoryId === null && newTracker.unitLabel !== '');
-  return { converterDraft, setConverterDraft, newTracker, setNewTracker, hasTypedText };
+
+  function setCategory(categoryId: CategoryId): void {
+    if (categoryId !== converterDraft.conversion.categoryId) {
+      const conversion = createDefaultConversion(categoryId, regionCode);
+      setConverterDraft({ ...converterDraft, conversion });
+    }
+  }
+
+  return {
+    converterDraft,
+    setConverterDraft,
+    setCategory,
+    newTracker,
+    setNewTracker,
+    hasTypedText,
+  };
 }

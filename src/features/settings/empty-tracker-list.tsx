@@ -14,10 +14,14 @@ export function EmptyTrackerList(): ReactElement {
     <EmptyState
       illustration={<EmptyTrackerIllustration width={illustrationWidth} color="weight" />}
       title="No trackers yet"
-      message="Add a tracker card to follow your weight, run times or anything you measure."
+      message="Follow your weight, your runs or anything else you measure, and see how it changes."
     >
-      <Button icon={Plus} label="Add card" onPress={() => openScreen('/card-editor')} />
-      <Button variant="text" label="Import readings" onPress={() => openScreen('/csv-import')} />
+      <Button
+        icon={Plus}
+        label="New tracker"
+        onPress={() => openScreen('/card-editor?kind=tracker')}
+      />
+      <Button variant="text" label="Import CSV" onPress={() => openScreen('/csv-import')} />
     </EmptyState>
   );
 }

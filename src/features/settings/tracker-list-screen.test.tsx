@@ -13,6 +13,14 @@ test('shows the empty state when there are no trackers', async () => {
   expect(screen.getByRole('heading', { name: 'No trackers yet' })).toBeVisible();
 });
 
+test('New tracker opens the tracker form', async () => {
+  await renderAppWithState(buildState(), OPTIONS);
+
+  await pressButton('New tracker');
+
+  expect(screen.getByText('What do you track?')).toBeVisible();
+});
+
 test('opens a tracker that has no card', async () => {
   await renderAppWithState(STATE, OPTIONS);
 
