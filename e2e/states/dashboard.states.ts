@@ -46,6 +46,9 @@ test('arranging cards', async ({ page }) => {
 
   await openCardMenu(page, 'Oven');
   await captureState(page, 'dashboard-card-menu');
+  await tapButton(page, 'Move to dashboard');
+  await captureState(page, 'dashboard-move-card');
+  await tapButton(page, 'Back');
   await tapButton(page, 'Remove');
   await page.getByRole('button', { name: 'Undo' }).waitFor();
   await captureState(page, 'dashboard-undo-toast');

@@ -2,18 +2,29 @@ import { nanoid } from '@reduxjs/toolkit';
 
 import { createCard, type Card, type CardContent, type CardSize } from '@/domain/dashboards/card';
 
-import { insertCard, selectCanAddCard, selectCardById, selectCardCount } from './cards-slice';
+import {
+  insertCard,
+  removeCard,
+  selectCanAddCard,
+  selectCardById,
+  selectCardCount,
+} from './cards-slice';
 import type { AppThunk, RootState } from './create-store';
 import { selectDashboardById } from './dashboards-slice';
 import { selectTrackerById } from './trackers-slice';
 
 type NewCard = { dashboardId: string; size: CardSize; content: CardContent };
 
+function hasCardCapacity(state: RootState, dashboardId: string): boolean {
+  return (
+    selectDashboardById(state, dashboardId) !== undefined && selectCanAddCard(state, dashboardId)
+  );
+}
+
 function canInsertCard(state: RootState, card: Card): boolean {
   return (
     selectCardById(state, card.id) === undefined &&
-    selectDashboardById(state, card.dashboardId) !== undefined &&
-    selectCanAddCard(state, card.dashboardId) &&
+    hasCardCapacity(state, card.dashboardId) &&
     (card.kind === 'converter' || selectTrackerById(state, card.trackerId) !== undefined)
   );
 }
@@ -49,5 +60,19 @@ export function duplicateCard(cardId: string): AppThunk<boolean> {
       card !== undefined &&
       dispatch(insertCardIfValid({ ...card, id: nanoid(), sortIndex: card.sortIndex + 1 }))
     );
+  };
+}
+
+/** Moves `cardId` to the end of `dashboardId`, and returns whether it was moved. */
+export function moveCardToDashboard(cardId: string, dashboardId: string): AppThunk<boolean> {
+  return (dispatch, getState) => {
+    const state = getState();
+    const card = selectCardById(state, cardId);
+    if (card === undefined || !hasCardCapacity(state, dashboardId)) {
+      return false;
+    }
+    dispatch(removeCard({ cardId }));
+    dispatch(insertCard({ ...card, dashboardId, sortIndex: selectCardCount(state, dashboardId) }));
+    return true;
   };
 }

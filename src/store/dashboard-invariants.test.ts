@@ -12,7 +12,7 @@ import {
   buildNumberedTrackers,
 } from '@testing/dashboard-builders';
 
-import { addCard, duplicateCard, insertCardIfValid } from './card-thunks';
+import { addCard, duplicateCard, insertCardIfValid, moveCardToDashboard } from './card-thunks';
 import { moveCard, removeCard, resizeCard } from './cards-slice';
 import { createStore } from './create-store';
 import { createDashboard, deleteDashboard } from './dashboard-thunks';
@@ -35,6 +35,7 @@ const ACTION_CREATORS = {
     addCard({ dashboardId, size, content: { kind: 'tracker', trackerId } }),
   duplicateCard: ({ card }) => duplicateCard(card.id),
   moveCard: ({ card, toIndex }) => moveCard({ cardId: card.id, toIndex }),
+  moveCardToDashboard: ({ card, dashboardId }) => moveCardToDashboard(card.id, dashboardId),
   resizeCard: ({ card, size }) => resizeCard({ cardId: card.id, size }),
   removeCard: ({ card }) => removeCard({ cardId: card.id }),
   restoreCard: ({ card }) => insertCardIfValid(card),

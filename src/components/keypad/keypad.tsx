@@ -1,9 +1,10 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { DigitKey, FunctionKey, KeypadKey } from '@/domain/keypad/keypad-state';
 import { MIN_TOUCH_SIZE } from '@/theme/metrics';
 
+import { hideToast } from '../toast/show-toast';
 import { KeypadButton } from './keypad-button';
 
 type KeypadProps = {
@@ -32,6 +33,9 @@ export const Keypad = memo(function Keypad({
   hasNextField,
   onPressKey,
 }: KeypadProps): ReactElement {
+  // A toast from the previous screen would put its Undo button over the bottom row of keys.
+  useEffect(hideToast, []);
+
   const gap = keyHeight > MIN_TOUCH_SIZE ? KEY_GAP : COMPACT_KEY_GAP;
   return (
     <View style={{ gap }}>

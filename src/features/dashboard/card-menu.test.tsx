@@ -64,6 +64,15 @@ test('Undo restores a removed card at its index', async () => {
   expect(getCardTitles()).toEqual(['Card 1', 'Card 2', 'Card 3']);
 });
 
+test('Undo does not cover the keypad of the next screen', async () => {
+  await renderAppWithState(STATE);
+  await chooseCardMenuItem('Card 2', 'Remove');
+
+  await pressButton(/^Card 1: /);
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
 test('a removal that could not be written is not reported as a success', async () => {
   const { storage } = await renderAppWithState(STATE);
   storage.writeError = new Error('disk full');

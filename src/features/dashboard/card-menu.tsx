@@ -1,7 +1,8 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { CardSizePicker } from '@/components/cards/card-size-picker';
 import { ActionRow } from '@/components/list/action-row';
@@ -12,10 +13,12 @@ import { getConversionName } from '@/domain/converter/format-conversion';
 import type { Card } from '@/domain/dashboards/card';
 import { useLocale } from '@/hooks/use-locale';
 import { resizeCard } from '@/store/cards-slice';
+import { selectDashboards } from '@/store/dashboards-slice';
 import { useAppDispatch, useAppSelector } from '@/store/store-hooks';
 import { selectTrackers } from '@/store/trackers-slice';
 import type { ColorName } from '@/theme/themes';
 
+import { DestinationList } from './destination-list';
 import { useCardCommands } from './use-card-commands';
 
 type CardMenuProps = { card: Card; onClose: () => void };
@@ -31,33 +34,56 @@ function useCardHeading(card: Card): { name: string; color: ColorName } | undefi
 export function CardMenu({ card, onClose }: CardMenuProps): ReactElement | null {
   const dispatch = useAppDispatch();
   const heading = useCardHeading(card);
-  const { openEditor, addDuplicate, removeCardWithUndo } = useCardCommands(card);
+  const otherDashboards = useAppSelector(selectDashboards).filter(
+    ({ id }) => id !== card.dashboardId,
+  );
+  const [isMoving, setIsMoving] = useState(false);
+  const { openEditor, addDuplicate, moveToDashboard, removeCardWithUndo } = useCardCommands(card);
   if (heading === undefined) {
     return null;
   }
 
   return (
-    <BottomSheet title={heading.name} onClose={onClose}>
-      {(closeSheet) => (
-        <ScreenScrollView>
-          <CardSizePicker
-            label="Resize"
-            selectedSize={card.size}
-            color={heading.color}
-            onSelect={(size) => closeSheet(() => dispatch(resizeCard({ cardId: card.id, size })))}
+    <BottomSheet
+      title={heading.name}
+      onBack={isMoving ? () => setIsMoving(false) : undefined}
+      onClose={onClose}
+    >
+      {(closeSheet) =>
+        isMoving ? (
+          <DestinationList
+            dashboards={otherDashboards}
+            onSelect={(dashboard) => closeSheet(() => moveToDashboard(dashboard))}
           />
-          <ListSection>
-            <ActionRow icon={Pencil} title="Edit" onPress={() => closeSheet(openEditor)} />
-            <ActionRow icon={Copy} title="Duplicate" onPress={() => closeSheet(addDuplicate)} />
-            <ActionRow
-              icon={Trash}
-              title="Remove"
-              variant="danger"
-              onPress={() => closeSheet(removeCardWithUndo)}
+        ) : (
+          <ScreenScrollView>
+            <CardSizePicker
+              label="Resize"
+              selectedSize={card.size}
+              color={heading.color}
+              onSelect={(size) => closeSheet(() => dispatch(resizeCard({ cardId: card.id, size })))}
             />
-          </ListSection>
-        </ScreenScrollView>
-      )}
+            <ListSection>
+              <ActionRow icon={Pencil} title="Edit" onPress={() => closeSheet(openEditor)} />
+              <ActionRow icon={Copy} title="Duplicate" onPress={() => closeSheet(addDuplicate)} />
+              {otherDashboards.length > 0 && (
+                <ActionRow
+                  icon={ArrowRight}
+                  title="Move to dashboard"
+                  variant="link"
+                  onPress={() => setIsMoving(true)}
+                />
+              )}
+              <ActionRow
+                icon={Trash}
+                title="Remove"
+                variant="danger"
+                onPress={() => closeSheet(removeCardWithUndo)}
+              />
+            </ListSection>
+          </ScreenScrollView>
+        )
+      }
     </BottomSheet>
   );
 }

@@ -11,6 +11,7 @@ import { useAppDispatch, useAppSelector } from '@/store/store-hooks';
 import { ANIMATION_DURATION_MS } from '@/theme/metrics';
 
 import { CardDragHandle } from './card-drag-handle';
+import { CardMenuButton } from './card-menu-button';
 import { DashboardConverterCard } from './dashboard-converter-card';
 import { DashboardTrackerCard } from './dashboard-tracker-card';
 
@@ -68,6 +69,7 @@ export const DashboardCard = memo(function DashboardCard({
           <DashboardTrackerCard card={card} isActive={!isReordering} {...interaction} />
         )}
         {isReordering && <CardDragHandle />}
+        {isReordering && <CardMenuButton onPress={openMenu} />}
       </Animated.View>
     </LayoutAnimationConfig>
   );

@@ -1,3 +1,4 @@
+import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
 
 import { Screen } from '@/components/screen/screen';
@@ -22,6 +23,12 @@ export function DashboardScreen(): ReactElement {
     menuCardId === null ? undefined : selectCardById(state, menuCardId),
   );
   const stopReordering = useCallback(() => setIsReordering(false), []);
+
+  // In reorder mode, the card menu can open an editor or take the last card away.
+  useFocusEffect(useCallback(() => stopReordering, [stopReordering]));
+  if (isReordering && !hasCards) {
+    stopReordering();
+  }
 
   return (
     <Screen>

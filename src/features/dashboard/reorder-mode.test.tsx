@@ -70,6 +70,33 @@ test('Done leaves reorder mode', async () => {
   expect(screen.getByRole('button', { name: 'Edit' })).toBeOnTheScreen();
 });
 
+describe('the menu button of a card', () => {
+  beforeEach(async () => {
+    await renderAppWithState(buildState({ cards: buildNumberedCards(['small']) }));
+    await pressButton('Edit');
+    await pressButton('Card menu');
+  });
+
+  test('changes the grid without leaving reorder mode', async () => {
+    await pressButton('Duplicate');
+
+    expect(screen.getAllByRole('button', { name: 'Card menu' })).toHaveLength(2);
+  });
+
+  test('leaves reorder mode when it opens the editor', async () => {
+    await pressButton('Edit');
+    await pressButton('Close');
+
+    expect(screen.getByRole('button', { name: 'Edit' })).toBeOnTheScreen();
+  });
+
+  test('leaves reorder mode when it removes the last card', async () => {
+    await pressButton('Remove');
+
+    expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen();
+  });
+});
+
 describeOnPlatform('android', () => {
   test('the back button leaves reorder mode', async () => {
     await renderReorderMode();
