@@ -75,6 +75,15 @@ test('pace', async ({ page }) => {
   await captureState(page, 'converter-no-value');
 });
 
+test('no card', async ({ page }) => {
+  await openApp(page, { route: '/quick-convert' });
+  await tapButton(page, 'Fuel economy');
+  await captureState(page, 'converter-no-card');
+  await tapButton(page, 'Close');
+  await tapButton(page, 'Volume');
+  await captureState(page, 'converter-no-card-volume');
+});
+
 test('200% text', async ({ page }) => {
   await openConverter(
     page,

@@ -15,7 +15,7 @@ export function useCopyQuantity(): (quantity: FormattedQuantity) => Promise<Noti
       try {
         await clipboard.writeText(getClipboardText(quantity));
       } catch {
-        return { message: 'Could not copy. Try again.', isError: true };
+        return { message: 'Couldn’t copy. Try again.', isError: true };
       }
       playHaptic('success');
       return { message: 'Copied' };

@@ -5,11 +5,13 @@ import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/theme/text-styles';
 
 import { Text } from '../text';
 
-export function HeaderTitle({ children }: { children: string }): ReactElement {
+type HeaderTitleProps = { variant?: 'title' | 'heading'; children: string };
+
+export function HeaderTitle({ variant = 'title', children }: HeaderTitleProps): ReactElement {
   return (
     <Text
       role="heading"
-      variant="title"
+      variant={variant}
       numberOfLines={1}
       maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE}
       style={styles.title}

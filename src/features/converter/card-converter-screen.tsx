@@ -31,6 +31,7 @@ function CardConverter({ card }: { card: ConverterCard }): ReactElement {
 
   return (
     <Converter
+      title={card.title}
       initialConversion={initialConversion}
       onChange={saveConversion}
       onRulerRelease={flushWrites}

@@ -24,7 +24,7 @@ test('shows an error when a copy fails', async () => {
 
   await fireEventAsync.press(screen.getByLabelText('Copy pounds'));
 
-  expect(screen.getByText('Could not copy. Try again.')).toBeOnTheScreen();
+  expect(screen.getByText('Couldn’t copy. Try again.')).toBeOnTheScreen();
 });
 
 test.each([

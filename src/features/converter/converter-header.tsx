@@ -1,5 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +12,7 @@ import { HeaderTitle } from '@/components/screen/header-title';
 import { ScreenHeader } from '@/components/screen/screen-header';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { useContentWidth } from '@/components/use-window-layout';
 import { canTakeIngredient } from '@/domain/ingredients/convert-with-ingredient';
 import { getIngredientName, type IngredientId } from '@/domain/ingredients/ingredients';
 import { getCategory } from '@/domain/units/category';
@@ -21,36 +23,52 @@ import { MIN_TOUCH_SIZE } from '@/theme/metrics';
 import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/theme/text-styles';
 
 type ConverterHeaderProps = {
+  /** Empty for the name of the category. */
+  title: string;
   categoryId: CategoryId;
   ingredientId: IngredientId | null;
   onChooseIngredient: () => void;
   onPaste: () => void;
+  onAddCard?: () => void;
 };
 
+/** Fits "Fuel economy" and its illustration between three buttons. */
+const MIN_THREE_BUTTON_WIDTH = 340;
+
 export const ConverterHeader = memo(function ConverterHeader({
+  title,
   categoryId,
   ingredientId,
   onChooseIngredient,
   onPaste,
+  onAddCard,
 }: ConverterHeaderProps): ReactElement {
   const { closeScreen } = useScreenNavigation();
   const { regionCode } = useLocale();
-  const categoryName = getCategory(categoryId).name;
+  const isCompact = useContentWidth() < MIN_THREE_BUTTON_WIDTH && onAddCard !== undefined;
+  const titleText = title || getCategory(categoryId).name;
   const ingredientName = ingredientId && getIngredientName(ingredientId, regionCode);
   return (
     <ScreenHeader
       leading={<IconButton icon={X} label="Close" onPress={closeScreen} />}
-      trailing={<IconButton icon={ClipboardPaste} label="Paste" onPress={onPaste} />}
+      trailing={
+        <View style={styles.buttons}>
+          <IconButton icon={ClipboardPaste} label="Paste" onPress={onPaste} />
+          {onAddCard && (
+            <IconButton icon={Plus} label="Add card" color="accent" onPress={onAddCard} />
+          )}
+        </View>
+      }
     >
-      <CategoryIllustration categoryId={categoryId} size={32} />
+      {!isCompact && <CategoryIllustration categoryId={categoryId} size={32} />}
       {canTakeIngredient(categoryId) ? (
         <Touchable
           aria-label={ingredientName ? `Ingredient: ${ingredientName}` : 'Add ingredient'}
           onPress={onChooseIngredient}
           style={styles.ingredientButton}
         >
-          <Text variant="heading" allowFontScaling={false}>
-            {categoryName}
+          <Text variant="heading" numberOfLines={1} allowFontScaling={false}>
+            {titleText}
           </Text>
           <View style={styles.ingredientRow}>
             <Text
@@ -66,13 +84,14 @@ export const ConverterHeader = memo(function ConverterHeader({
           </View>
         </Touchable>
       ) : (
-        <HeaderTitle>{categoryName}</HeaderTitle>
+        <HeaderTitle variant={isCompact ? 'heading' : 'title'}>{titleText}</HeaderTitle>
       )}
     </ScreenHeader>
   );
 });
 
 const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: 6 },
   ingredientButton: { flexShrink: 1, height: MIN_TOUCH_SIZE, justifyContent: 'center' },
   ingredientRow: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   ingredientName: { flexShrink: 1 },

@@ -30,6 +30,12 @@ test.each([
   },
 );
 
+test('shows the title of its card', async () => {
+  await renderConverter({ title: 'Oven', fromUnitId: 'fahrenheit', toUnitId: 'celsius' });
+
+  expect(screen.getByRole('heading', { name: 'Oven' })).toBeOnTheScreen();
+});
+
 test('writes at once on closing', async () => {
   const services = await renderConverter();
   pressKeys('7');

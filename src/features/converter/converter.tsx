@@ -7,6 +7,7 @@ import { useShake } from '@/components/keypad/use-shake';
 import { ConversionRuler } from '@/components/ruler/conversion-ruler';
 import { Screen } from '@/components/screen/screen';
 import { SURFACE_BORDER_WIDTH } from '@/components/surface';
+import { useStableCallback } from '@/components/use-stable-callback';
 import { useBottomInset, useContentWidth } from '@/components/use-window-layout';
 import type { Conversion } from '@/domain/converter/conversion';
 import { getActiveUnit } from '@/domain/converter/converter-state';
@@ -27,15 +28,19 @@ import { useConverterLayout } from './use-converter-layout';
 import { usePaste } from './use-paste';
 
 type ConverterProps = {
+  title?: string;
   initialConversion: Conversion;
   onChange?: (conversion: Conversion) => void;
   onRulerRelease?: () => void;
+  onAddCard?: (conversion: Conversion) => void;
 };
 
 export function Converter({
+  title = '',
   initialConversion,
   onChange,
   onRulerRelease,
+  onAddCard,
 }: ConverterProps): ReactElement {
   const formatOptions = useNumberFormat();
   const playHaptic = useHaptics();
@@ -54,6 +59,7 @@ export function Converter({
   const chooseIngredient = useCallback(() => setPickerTarget('ingredient'), []);
   const { conversion, activeSide, keypad } = state;
   const activeUnit = getActiveUnit(state);
+  const handleAddCard = useStableCallback(() => onAddCard?.(conversion));
   const resultUnitId = activeSide === 'from' ? conversion.toUnitId : conversion.fromUnitId;
   const spokenValue = getSpokenText(formatInUnit(conversion, activeUnit.id, formatOptions));
   const spokenResult = getSpokenText(formatInUnit(conversion, resultUnitId, formatOptions));
@@ -67,10 +73,12 @@ export function Converter({
   return (
     <Screen onEscape={closeScreen}>
       <ConverterHeader
+        title={title}
         categoryId={conversion.categoryId}
         ingredientId={conversion.ingredientId}
         onChooseIngredient={chooseIngredient}
         onPaste={pasteQuantity}
+        onAddCard={onAddCard && handleAddCard}
       />
       <View style={[styles.body, { gap: sectionGap, paddingBottom: bottomInset }]}>
         <ConverterPanel

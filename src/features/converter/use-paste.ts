@@ -31,6 +31,6 @@ export function usePaste(
   return useStableCallback(() => {
     clipboard
       .readText()
-      .then(pasteText, () => showToast({ message: 'Could not read the clipboard', isError: true }));
+      .then(pasteText, () => showToast({ message: 'Couldn’t read the clipboard', isError: true }));
   });
 }

@@ -7,11 +7,11 @@ import {
   getSpokenText,
   type FormattedQuantity,
 } from '@/domain/units/formatted-quantity';
+import { useAddAsCard } from '@/hooks/use-add-as-card';
 import { useCopyQuantity } from '@/hooks/use-copy-quantity';
 import { useLocale } from '@/hooks/use-locale';
 import { useNumberFormat } from '@/hooks/use-number-format';
 
-import { useAddAsCard } from './use-add-as-card';
 import { useOpenConverter } from './use-open-converter';
 
 type MatchResult = {
@@ -34,6 +34,7 @@ export function useResult(match: QueryMatch): MatchResult {
   const formatOptions = useNumberFormat();
   const copyQuantity = useCopyQuantity();
   const openConverter = useOpenConverter();
+  const addAsCard = useAddAsCard(showToast);
   const conversion = createMatchConversion(match);
   const from = formatInUnit(conversion, source.unitId, formatOptions);
   const to = formatInUnit(conversion, toUnitId, formatOptions);
@@ -48,6 +49,6 @@ export function useResult(match: QueryMatch): MatchResult {
     canCopy: to.fieldTexts.length > 0,
     copyValue: () => void copyQuantity(to).then(showToast),
     openInConverter: () => openConverter(conversion),
-    addAsCard: useAddAsCard(conversion),
+    addAsCard: () => addAsCard(conversion),
   };
 }
