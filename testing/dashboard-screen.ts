@@ -1,9 +1,8 @@
 import { act, screen, userEvent, within } from '@testing-library/react-native';
-import { Modal } from 'react-native';
 import Sortable from 'react-native-sortables';
 import type { ReactTestInstance } from 'react-test-renderer';
 
-import { pressControl } from './press-control';
+import { pressSheetButton } from './press-control';
 
 /** The sentence that a screen reader speaks for each mounted card, in order. */
 export function getCardLabels(): string[] {
@@ -22,7 +21,7 @@ export function getCard(title: string): ReactTestInstance {
 
 export async function chooseCardMenuItem(title: string, itemName: string): Promise<void> {
   await userEvent.longPress(getCard(title));
-  await pressControl('button', itemName, within(screen.UNSAFE_getByType(Modal)));
+  await pressSheetButton(itemName);
 }
 
 /** Jest computes no layout, so this reports a finished drag. e2e/dashboard.spec.ts performs one. */

@@ -1,4 +1,5 @@
-import { act, fireEvent, screen, userEvent, type within } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 
 import { advanceTime, TRANSITION_DURATION_MS } from './advance-time';
@@ -15,6 +16,11 @@ export async function pressControl(
 
 export function pressButton(name: string | RegExp): Promise<void> {
   return pressControl('button', name);
+}
+
+/** For a button of the open `BottomSheet`, whose name can also occur on the screen below. */
+export function pressSheetButton(name: string): Promise<void> {
+  return pressControl('button', name, within(screen.UNSAFE_getByType(Modal)));
 }
 
 /** Both presses arrive before the next render, as they do while the JavaScript thread is busy. */

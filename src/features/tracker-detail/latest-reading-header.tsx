@@ -3,13 +3,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { QuantityText } from '@/components/quantity/quantity-text';
 import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
 import { useContentWidth, useIsShortWindow } from '@/components/use-window-layout';
 import { formatClockTime, formatInlineDate } from '@/domain/trackers/format-date';
 import { getReadingDay } from '@/domain/trackers/local-time';
 import { summarizeReadings, type ReadingsSummary } from '@/domain/trackers/summarize-readings';
 import type { TrackerDisplay } from '@/domain/trackers/tracker-display';
+import { MIN_TOUCH_SIZE } from '@/theme/metrics';
 
 import { DisplayUnitChip } from './display-unit-chip';
+import { useTrackerNavigation } from './use-tracker-navigation';
 
 const VALUE_WIDTH_RATIO = 0.58;
 
@@ -33,21 +36,28 @@ function getCaption(summary: ReadingsSummary, { readings, dateOptions }: Tracker
 export function LatestReadingHeader({ display }: { display: TrackerDisplay }): ReactElement | null {
   const contentWidth = useContentWidth();
   const fontSize = useIsShortWindow() ? 44 : 56;
+  const { openReading } = useTrackerNavigation(display.tracker.id);
   const summary = summarizeReadings(display);
-  if (summary === null) {
+  const latestReading = display.readings.at(-1);
+  if (summary === null || latestReading === undefined) {
     return null;
   }
   const hasUnitChip = display.tracker.categoryId !== null;
   return (
     <View>
       <View style={styles.row}>
-        <View accessible aria-label={`Latest reading: ${summary.spokenText}`}>
+        <Touchable
+          aria-label={`Latest reading: ${summary.spokenText}`}
+          accessibilityHint="Edits this reading"
+          onPress={() => openReading(latestReading.id)}
+          style={styles.value}
+        >
           <QuantityText
             quantity={summary.latestQuantity}
             fontSize={fontSize}
             maxWidth={hasUnitChip ? contentWidth * VALUE_WIDTH_RATIO : contentWidth}
           />
-        </View>
+        </Touchable>
         <DisplayUnitChip display={display} />
       </View>
       <Text aria-hidden variant="control" color="textMuted">
@@ -59,4 +69,5 @@ export function LatestReadingHeader({ display }: { display: TrackerDisplay }): R
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 4 },
+  value: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });

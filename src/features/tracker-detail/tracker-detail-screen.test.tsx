@@ -2,8 +2,9 @@ import { screen } from 'expo-router/testing-library';
 
 import { advanceTime } from '@testing/advance-time';
 import { changeAppState } from '@testing/app-state';
-import { pressButton } from '@testing/press-control';
-import { readStoredState } from '@testing/stored-state';
+import { buildState, buildTracker } from '@testing/builders';
+import { pressButton, pressSheetButton } from '@testing/press-control';
+import { readStoredState, renderAppWithState } from '@testing/stored-state';
 import { setTimeZone } from '@testing/time-zone';
 import { buildReadings, NOW } from '@testing/tracker-fixtures';
 import { findChartNodes, renderTracker } from '@testing/tracker-screen';
@@ -38,6 +39,14 @@ test('shows the change since the previous reading', async () => {
   expect(
     screen.getByText('↓ 0.5 kg since 4 Jan', { includeHiddenElements: true }),
   ).toBeOnTheScreen();
+});
+
+test('a tap on the latest value edits that reading', async () => {
+  await renderTracker({ readings });
+
+  await pressButton(/^Latest reading: /);
+
+  expect(screen.getByText('Saved as 80 kg')).toBeOnTheScreen();
 });
 
 describe('reading list', () => {
@@ -149,12 +158,12 @@ describe('today', () => {
 describe('menu', () => {
   async function selectMenuItem(label) {
     await pressButton('Tracker menu');
-    await pressButton(label);
+    await pressSheetButton(label);
   }
 
   test.each([
     ['Edit tracker', '/tracker-editor'],
-    ['Set goal', '/goal-editor'],
+    ['Set a goal', '/goal-editor'],
     ['Import CSV', '/csv-import'],
   ])('"%s" opens %s', async (label, pathname) => {
     await renderTracker({ readings });
@@ -162,6 +171,24 @@ describe('menu', () => {
     await selectMenuItem(label);
 
     expect(screen).toHavePathnameWithParams(`${pathname}?trackerId=tracker-1`);
+  });
+
+  test('adds a card for a tracker that has none', async () => {
+    const services = await renderAppWithState(buildState({ trackers: [buildTracker()] }), {
+      initialUrl: '/tracker/tracker-1',
+    });
+
+    await selectMenuItem('Add card');
+
+    expect((await readStoredState(services)).cards).toMatchObject([{ trackerId: 'tracker-1' }]);
+  });
+
+  test('offers no second card on the active dashboard', async () => {
+    await renderTracker();
+
+    await pressButton('Tracker menu');
+
+    expect(screen.queryByText('Add card')).toBeNull();
   });
 
   test('shares the readings as a CSV file', async () => {

@@ -1,5 +1,6 @@
 import FileInput from 'lucide-react-native/icons/file-input';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
 import Target from 'lucide-react-native/icons/target';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
@@ -15,6 +16,7 @@ import type { TrackerDisplay } from '@/domain/trackers/tracker-display';
 import { useCsvExport } from '@/hooks/use-csv-export';
 
 import { useDeleteTracker } from './use-delete-tracker';
+import { useTrackerCard } from './use-tracker-card';
 import { useTrackerNavigation } from './use-tracker-navigation';
 
 type TrackerMenuProps = { display: TrackerDisplay; onClose: () => void };
@@ -30,6 +32,7 @@ export function TrackerMenu({ display, onClose }: TrackerMenuProps): ReactElemen
   const { tracker, readings } = display;
   const { openTrackerEditor, openGoalEditor, openCsvImport } = useTrackerNavigation(tracker.id);
   const { shareCsv, saveCsv, canSaveCsv } = useCsvExport(tracker.id);
+  const { dashboardName, hasCard, addTrackerCard } = useTrackerCard(tracker.id);
   const requestDeletion = useDeleteTracker(display);
 
   return (
@@ -37,6 +40,14 @@ export function TrackerMenu({ display, onClose }: TrackerMenuProps): ReactElemen
       {(closeSheet) => (
         <ScreenScrollView>
           <ListSection>
+            {!hasCard && (
+              <ActionRow
+                icon={Plus}
+                title="Add card"
+                subtitle={`To ${dashboardName}`}
+                onPress={() => closeSheet(addTrackerCard)}
+              />
+            )}
             <ActionRow
               icon={Pencil}
               title="Edit tracker"
@@ -44,7 +55,7 @@ export function TrackerMenu({ display, onClose }: TrackerMenuProps): ReactElemen
             />
             <ActionRow
               icon={Target}
-              title={tracker.goalValueBase === null ? 'Set goal' : 'Edit goal'}
+              title={tracker.goalValueBase === null ? 'Set a goal' : 'Edit goal'}
               onPress={() => closeSheet(openGoalEditor)}
             />
             <ActionRow
