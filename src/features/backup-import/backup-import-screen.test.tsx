@@ -79,6 +79,14 @@ test('restores a fresh install, settings included', async () => {
   expect(await readStoredState(services)).toEqual(BACKUP);
 });
 
+test('shows the dashboard after restoring a fresh install', async () => {
+  await openFile(BACKUP_TEXT, buildState());
+
+  await pressButton('Restore backup');
+
+  expect(screen).toHavePathname('/');
+});
+
 test.each([
   ['everything', true, BACKUP],
   ['nothing', false, STATE],

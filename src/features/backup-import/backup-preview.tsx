@@ -31,12 +31,12 @@ export function BackupPreview({
   const store = useAppStore();
   const locale = useLocale();
   const dateOptions = useDateOptions();
-  const { applyImport, confirmReplacement } = useBackupImport();
   // Only the import can change data while this sheet is open, and it must not change the preview.
   const { title, message, nextState, isRestore } = useMemo(
     () => planAddition(selectPersistedState(store.getState()), backup.state, locale),
     [store, backup, locale],
   );
+  const { applyImport, confirmReplacement } = useBackupImport(isRestore);
   const exportTime = createReadingTime(new Date(backup.exportedAt));
   const dateText = formatInlineDate(getReadingDay(exportTime), dateOptions);
 

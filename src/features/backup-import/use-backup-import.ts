@@ -15,10 +15,11 @@ type BackupImport = {
   confirmReplacement: (importedState: PersistedState) => Promise<void>;
 };
 
-export function useBackupImport(): BackupImport {
+/** Ends on the dashboard if `isRestore`, and otherwise in Settings, which offers "Undo import". */
+export function useBackupImport(isRestore: boolean): BackupImport {
   const { dialogs } = useServices();
   const dispatch = useAppDispatch();
-  const { closeScreen } = useScreenNavigation();
+  const { closeScreen, returnToDashboard } = useScreenNavigation();
   const { runTask } = useExclusiveTask();
   const playHaptic = useHaptics();
   const undoImport = useImportUndo(showToast);
@@ -37,7 +38,11 @@ export function useBackupImport(): BackupImport {
       isError: !isSaved,
       action: { label: 'Undo', onPress: undoImport },
     });
-    closeScreen();
+    if (isRestore) {
+      returnToDashboard();
+    } else {
+      closeScreen();
+    }
   }
 
   async function confirmReplacement(importedState: PersistedState): Promise<void> {
