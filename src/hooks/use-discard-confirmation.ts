@@ -18,7 +18,7 @@ export function useDiscardConfirmation(hasUnsavedChanges: boolean): () => void {
       isClosingAllowed.current ||
       (await dialogs.requestConfirmation({
         title: 'Discard changes?',
-        message: 'What you entered here has not been saved.',
+        message: 'What you entered isn’t saved yet.',
         confirmLabel: 'Discard',
         cancelLabel: 'Keep editing',
       }));

@@ -24,7 +24,7 @@ export function useShake(): Shake {
   const startShake = useCallback(() => {
     const duration = ANIMATION_DURATION_MS / SHAKE_OFFSETS.length;
     offsetX.set(withSequence(...SHAKE_OFFSETS.map((offset) => withTiming(offset, { duration }))));
-    announceMessage('That key does not fit here');
+    announceMessage('That key doesn’t fit here');
   }, [offsetX]);
 
   return { shakeStyle, startShake };

@@ -50,7 +50,7 @@ export function describeFileError(error: CsvFileError, separators: Separators): 
     case 'too-many-rows':
       return {
         title: 'Too many readings',
-        message: `The app holds up to ${formatReadingCount(MAX_READING_COUNT, separators)} in all, and this file has more. Export a shorter period.`,
+        message: `Units holds up to ${formatReadingCount(MAX_READING_COUNT, separators)} in all, and this file has more. Export a shorter period.`,
       };
   }
 }
@@ -60,6 +60,6 @@ export function describeReadingLimit(excessCount: number, separators: Separators
   const excessText = formatReadingCount(excessCount, separators);
   return {
     title: 'Too many readings',
-    message: `The app holds up to ${limitText} in all, and this file would go over by ${excessText}. Export a shorter period, or delete a tracker you no longer need.`,
+    message: `Units holds up to ${limitText} in all, and this file would go over by ${excessText}. Export a shorter period, or delete a tracker you no longer need.`,
   };
 }

@@ -18,7 +18,7 @@ const MIN_HINT_HEIGHT = 52;
 
 function getEditingHint(dashboardCount: number): string {
   return dashboardCount === 1
-    ? 'Tap it to rename it.\nYour only dashboard cannot be deleted.'
+    ? 'Tap it to rename it.\nYour only dashboard can’t be deleted.'
     : 'Tap one to rename it.\nDrag its handle to move it.';
 }
 

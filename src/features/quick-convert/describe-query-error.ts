@@ -25,7 +25,7 @@ export function describeQueryError(
     case 'unknown-word':
       return {
         title: 'No match',
-        message: `“${error.word}” isn’t a unit or ingredient that this app knows.`,
+        message: `“${error.word}” isn’t a known unit or ingredient.`,
       };
     case 'syntax':
       return {

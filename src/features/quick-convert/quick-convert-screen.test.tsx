@@ -105,7 +105,7 @@ describe('typing', () => {
 
 describe('with no result', () => {
   test.each([
-    ['5 bananas', '“bananas” isn’t a unit or ingredient that this app knows.'],
+    ['5 bananas', '“bananas” isn’t a known unit or ingredient.'],
     ['5 kg to miles', 'Weight can’t be converted to length. Change a unit.'],
     ['-300c', 'Below absolute zero'],
     ['2e15 km', 'Number too large'],

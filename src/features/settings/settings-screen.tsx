@@ -74,8 +74,8 @@ export function SettingsScreen(): ReactElement {
         />
         <ActionRow
           icon={FileSpreadsheet}
-          title="Import readings"
-          subtitle="From a CSV file"
+          title="Import CSV"
+          subtitle="From another app or a spreadsheet"
           variant="link"
           onPress={() => openScreen('/csv-import')}
         />
