@@ -1,8 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 
+import { formatCount } from '@/domain/numbers/format-count';
 import type { FormatOptions } from '@/domain/numbers/format-options';
-import { formatReadingCount, formatReadingValue } from '@/domain/trackers/format-tracker-value';
+import { formatReadingValue } from '@/domain/trackers/format-tracker-value';
 import type { Reading } from '@/domain/trackers/reading';
 import type { Tracker } from '@/domain/trackers/tracker';
 import { getDisplayText, getSpokenText } from '@/domain/units/formatted-quantity';
@@ -32,7 +33,7 @@ export function TrackerRow({
   const latestReading = readings.at(-1);
   const quantity =
     latestReading && formatReadingValue(latestReading.valueBase, tracker, formatOptions);
-  const countText = formatReadingCount(readings.length, formatOptions);
+  const countText = formatCount(readings.length, 'reading', formatOptions);
   const spokenDetail = quantity ? `${getSpokenText(quantity)}, ${countText}` : 'no readings yet';
   const isChoice = isSelected !== undefined;
   return (

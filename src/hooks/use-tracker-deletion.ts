@@ -1,4 +1,4 @@
-import { formatReadingCount } from '@/domain/trackers/format-tracker-value';
+import { formatCount } from '@/domain/numbers/format-count';
 import type { Tracker } from '@/domain/trackers/tracker';
 import { useServices } from '@/services/use-services';
 import { flushPendingWrites } from '@/store/flush-pending-writes';
@@ -6,16 +6,15 @@ import { selectTrackerReadings } from '@/store/readings-slice';
 import { useAppDispatch, useAppSelector } from '@/store/store-hooks';
 import { deleteTracker } from '@/store/trackers-slice';
 
+import type { ShowNotice } from './notice';
 import { useLocale } from './use-locale';
 
-/**
- * Returns a function that asks for confirmation, calls `onConfirm` and deletes `tracker`. It
- * resolves to true once the deletion is stored.
- */
+/** Returns a function that asks for confirmation, calls `onConfirm` and deletes `tracker`. */
 export function useTrackerDeletion(
   tracker: Tracker,
+  showNotice: ShowNotice,
   onConfirm?: () => void,
-): () => Promise<boolean> {
+): () => Promise<void> {
   const { dialogs } = useServices();
   const dispatch = useAppDispatch();
   const locale = useLocale();
@@ -27,15 +26,17 @@ export function useTrackerDeletion(
       message:
         readingCount === 0
           ? 'It has no readings. Its cards will be removed from every dashboard.'
-          : `This deletes its ${formatReadingCount(readingCount, locale)} and removes its cards from every dashboard. It can’t be undone.`,
+          : `This deletes its ${formatCount(readingCount, 'reading', locale)} and removes its cards from every dashboard. It can’t be undone.`,
       confirmLabel: 'Delete',
       cancelLabel: 'Cancel',
     });
     if (!isConfirmed) {
-      return false;
+      return;
     }
     onConfirm?.();
     dispatch(deleteTracker({ trackerId: tracker.id }));
-    return dispatch(flushPendingWrites());
+    if (await dispatch(flushPendingWrites())) {
+      showNotice({ message: 'Tracker deleted' });
+    }
   };
 }

@@ -1,7 +1,8 @@
+import { formatCount } from '../numbers/format-count';
 import { getSpokenText } from '../units/formatted-quantity';
 import type { ChartPlot } from './chart-model';
 import { formatInlineDate } from './format-date';
-import { formatDisplayValue, formatReadingCount } from './format-tracker-value';
+import { formatDisplayValue } from './format-tracker-value';
 import type { ChartPoint } from './series';
 import type { TrackerDisplay } from './tracker-display';
 
@@ -14,7 +15,7 @@ export function describeChart(plot: ChartPlot, display: TrackerDisplay): string 
     return `${getSpokenText(quantity)}, ${formatInlineDate(Math.floor(day), dateOptions)}`;
   }
 
-  const title = `Chart of ${formatReadingCount(plot.readingCount, formatOptions)}`;
+  const title = `Chart of ${formatCount(plot.readingCount, 'reading', formatOptions)}`;
   const firstPoint = plot.points[0];
   const lastPoint = plot.points.at(-1);
   if (firstPoint === undefined || lastPoint === undefined || firstPoint === lastPoint) {

@@ -2,7 +2,7 @@ import { AUTO_FORMAT, GERMAN_FORMAT } from '@testing/format-options';
 import { buildTrackerInUnit } from '@testing/tracker-fixtures';
 
 import { getDisplayText, getSpokenText } from '../units/formatted-quantity';
-import { formatDifference, formatReadingCount, formatReadingValue } from './format-tracker-value';
+import { formatDifference, formatReadingValue } from './format-tracker-value';
 
 test.each([
   [80, 'kilogram', '80 kg'],
@@ -63,11 +63,4 @@ test.each([
   const quantity = formatDifference(difference, buildTrackerInUnit(unitId), AUTO_FORMAT);
 
   expect(getDisplayText(quantity)).toBe(expectedText);
-});
-
-test.each([
-  [1, '1 reading'],
-  [1826, '1,826 readings'],
-])('counts %i as "%s"', (readingCount, expectedText) => {
-  expect(formatReadingCount(readingCount, AUTO_FORMAT)).toBe(expectedText);
 });

@@ -1,6 +1,5 @@
 import { getDecimalExponent } from '../numbers/decimal-text';
 import type { FormatOptions, Separators } from '../numbers/format-options';
-import { localizeNumberText } from '../numbers/localize-number-text';
 import { parseFieldText } from '../units/field-texts';
 import { formatComputedValue, getAutoDecimalCount } from '../units/format-quantity';
 import {
@@ -112,10 +111,4 @@ export function formatDifference(
   }
   const shortQuantity = dropLeadingZeroFields(quantity, unit, formatOptions, 1);
   return applyClockNotation(shortQuantity, unit, formatOptions);
-}
-
-/** "1 reading" or "1,826 readings". */
-export function formatReadingCount(readingCount: number, separators: Separators): string {
-  const noun = readingCount === 1 ? 'reading' : 'readings';
-  return `${localizeNumberText(String(readingCount), separators)} ${noun}`;
 }

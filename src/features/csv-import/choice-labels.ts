@@ -1,7 +1,5 @@
 import type { ColumnRole, CsvLayout, DecimalSeparator } from '@/domain/csv/csv-types';
 import type { DateOrder } from '@/domain/csv/dates/parse-calendar-date';
-import type { Separators } from '@/domain/numbers/format-options';
-import { localizeNumberText } from '@/domain/numbers/localize-number-text';
 
 export const COLUMN_ROLE_LABELS: Record<ColumnRole, string> = {
   date: 'Date',
@@ -30,8 +28,4 @@ export function getColumnLabel({ columns }: CsvLayout, columnIndex: number | nul
 
 export function getGroupLabel(groupName: string): string {
   return groupName || 'Unlabelled';
-}
-
-export function formatRowCount(rowCount: number, separators: Separators): string {
-  return `${localizeNumberText(String(rowCount), separators)} ${rowCount === 1 ? 'row' : 'rows'}`;
 }

@@ -1,6 +1,6 @@
 import type { CsvFileError } from '@/domain/csv/csv-types';
+import { formatCount } from '@/domain/numbers/format-count';
 import type { Separators } from '@/domain/numbers/format-options';
-import { formatReadingCount } from '@/domain/trackers/format-tracker-value';
 import { MAX_READING_COUNT } from '@/domain/trackers/reading';
 
 import { MAX_CSV_SIZE_MEGABYTES } from './use-csv-file';
@@ -50,14 +50,14 @@ export function describeFileError(error: CsvFileError, separators: Separators): 
     case 'too-many-rows':
       return {
         title: 'Too many readings',
-        message: `Units holds up to ${formatReadingCount(MAX_READING_COUNT, separators)} in all, and this file has more. Export a shorter period.`,
+        message: `Units holds up to ${formatCount(MAX_READING_COUNT, 'reading', separators)} in all, and this file has more. Export a shorter period.`,
       };
   }
 }
 
 export function describeReadingLimit(excessCount: number, separators: Separators): FileMessage {
-  const limitText = formatReadingCount(MAX_READING_COUNT, separators);
-  const excessText = formatReadingCount(excessCount, separators);
+  const limitText = formatCount(MAX_READING_COUNT, 'reading', separators);
+  const excessText = formatCount(excessCount, 'reading', separators);
   return {
     title: 'Too many readings',
     message: `Units holds up to ${limitText} in all, and this file would go over by ${excessText}. Export a shorter period, or delete a tracker you no longer need.`,

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { showToast } from '@/components/toast/show-toast';
 import type { CsvReading } from '@/domain/csv/csv-types';
-import { formatReadingCount } from '@/domain/trackers/format-tracker-value';
+import { formatCount } from '@/domain/numbers/format-count';
 import type { Tracker } from '@/domain/trackers/tracker';
 import { useHaptics } from '@/hooks/use-haptics';
 import { useLocale } from '@/hooks/use-locale';
@@ -41,7 +41,7 @@ export function useImportAction(isTrackerOpen: boolean): {
     await new Promise((resolve) => setTimeout(resolve, 0));
     const completedImport = dispatch(importReadings(tracker, readings));
     const isSaved = await dispatch(flushPendingWrites());
-    const countText = formatReadingCount(readings.length, locale);
+    const countText = formatCount(readings.length, 'reading', locale);
     playHaptic(isSaved ? 'success' : 'error');
     showToast({
       message: isSaved ? `${countText} imported` : `${countText} not saved yet`,

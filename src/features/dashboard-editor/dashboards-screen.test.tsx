@@ -50,7 +50,7 @@ test('the confirmation of a deletion gives the number of cards', async () => {
   expect(dialogs.requests).toMatchObject([
     {
       title: 'Delete “Dashboard 1”?',
-      message: 'This also deletes its 2\u00A0cards. Your trackers and their readings are kept.',
+      message: 'This also deletes its 2 cards. Your trackers and their readings are kept.',
     },
   ]);
 });

@@ -4,7 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { DashboardRedirect } from '@/components/screen/dashboard-redirect';
 import { LimitSheet } from '@/components/sheet/limit-sheet';
 import { hideToast } from '@/components/toast/show-toast';
-import { formatReadingCount } from '@/domain/trackers/format-tracker-value';
+import { formatCount } from '@/domain/numbers/format-count';
 import { MAX_READING_COUNT } from '@/domain/trackers/reading';
 import { useInitialSelection } from '@/hooks/use-initial-selection';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
@@ -30,7 +30,7 @@ export function ReadingEditorScreen(): ReactElement {
     return <DashboardRedirect />;
   }
   if (reading === null && !canAddReading) {
-    const limitText = formatReadingCount(MAX_READING_COUNT, display.formatOptions);
+    const limitText = formatCount(MAX_READING_COUNT, 'reading', display.formatOptions);
     return (
       <LimitSheet
         title="New reading"

@@ -16,5 +16,5 @@ test.each([
 ])('says "%s"', (expectedText, recordKinds, cause) => {
   const issues = recordKinds.map((recordKind) => ({ recordKind, cause }));
 
-  expect(describeCorruption(issues, AUTO_FORMAT).replaceAll('\u00A0', ' ')).toBe(expectedText);
+  expect(describeCorruption(issues, AUTO_FORMAT)).toBe(expectedText);
 });

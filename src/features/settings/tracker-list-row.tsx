@@ -6,7 +6,7 @@ import { TrackerIllustration } from '@/components/illustrations/tracker-illustra
 import { ListRow } from '@/components/list/list-row';
 import { showToast } from '@/components/toast/show-toast';
 import { TrackerRow } from '@/components/tracker-row';
-import { formatReadingCount } from '@/domain/trackers/format-tracker-value';
+import { formatCount } from '@/domain/numbers/format-count';
 import type { Tracker } from '@/domain/trackers/tracker';
 import { useExclusiveTask } from '@/hooks/use-exclusive-task';
 import { useNumberFormat } from '@/hooks/use-number-format';
@@ -20,16 +20,10 @@ type TrackerListRowProps = { tracker: Tracker; isEditing: boolean };
 export function TrackerListRow({ tracker, isEditing }: TrackerListRowProps): ReactElement {
   const formatOptions = useNumberFormat();
   const { openScreen } = useScreenNavigation();
-  const deleteTracker = useTrackerDeletion(tracker);
+  const requestDeletion = useTrackerDeletion(tracker, showToast);
   const { runTask } = useExclusiveTask();
   const readings = useAppSelector((state) => selectTrackerReadings(state, tracker.id));
-  const countText = formatReadingCount(readings.length, formatOptions);
-
-  async function confirmDeletion(): Promise<void> {
-    if (await deleteTracker()) {
-      showToast({ message: 'Tracker deleted' });
-    }
-  }
+  const countText = formatCount(readings.length, 'reading', formatOptions);
 
   if (!isEditing) {
     return (
@@ -52,7 +46,7 @@ export function TrackerListRow({ tracker, isEditing }: TrackerListRowProps): Rea
           label={`Delete ${tracker.name}`}
           variant="plain"
           color="danger"
-          onPress={() => runTask(confirmDeletion)}
+          onPress={() => runTask(requestDeletion)}
         />
       }
     />

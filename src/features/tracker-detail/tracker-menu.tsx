@@ -11,11 +11,12 @@ import { ListSection } from '@/components/list/list-section';
 import { ScreenScrollView } from '@/components/screen/screen-scroll-view';
 import { BottomSheet } from '@/components/sheet/bottom-sheet';
 import { showToast, type ToastContent } from '@/components/toast/show-toast';
-import { formatReadingCount } from '@/domain/trackers/format-tracker-value';
+import { formatCount } from '@/domain/numbers/format-count';
 import type { TrackerDisplay } from '@/domain/trackers/tracker-display';
 import { useCsvExport } from '@/hooks/use-csv-export';
+import { useScreenNavigation } from '@/hooks/use-screen-navigation';
+import { useTrackerDeletion } from '@/hooks/use-tracker-deletion';
 
-import { useDeleteTracker } from './use-delete-tracker';
 import { useTrackerCard } from './use-tracker-card';
 import { useTrackerNavigation } from './use-tracker-navigation';
 
@@ -33,7 +34,9 @@ export function TrackerMenu({ display, onClose }: TrackerMenuProps): ReactElemen
   const { openTrackerEditor, openGoalEditor, openCsvImport } = useTrackerNavigation(tracker.id);
   const { shareCsv, saveCsv, canSaveCsv } = useCsvExport(tracker.id);
   const { dashboardName, hasCard, addTrackerCard } = useTrackerCard(tracker.id);
-  const requestDeletion = useDeleteTracker(display);
+  const { closeScreen } = useScreenNavigation();
+  // Closing first returns to the previous screen; a missing tracker redirects to the dashboard.
+  const requestDeletion = useTrackerDeletion(tracker, showToast, closeScreen);
 
   return (
     <BottomSheet title={tracker.name} onClose={onClose}>
@@ -67,7 +70,7 @@ export function TrackerMenu({ display, onClose }: TrackerMenuProps): ReactElemen
             {readings.length > 0 && (
               <ExportRows
                 fileLabel="CSV"
-                subtitle={formatReadingCount(readings.length, display.formatOptions)}
+                subtitle={formatCount(readings.length, 'reading', display.formatOptions)}
                 onShare={() => closeSheet(() => runExport(shareCsv))}
                 onSave={canSaveCsv ? () => closeSheet(() => runExport(saveCsv)) : undefined}
               />

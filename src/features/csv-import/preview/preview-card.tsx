@@ -17,7 +17,6 @@ import type { DisplayUnit } from '@/domain/units/unit-definition';
 import { useLocale } from '@/hooks/use-locale';
 import { CARD_PADDING } from '@/theme/metrics';
 
-import { formatRowCount } from '../choice-labels';
 import { BoundaryReading } from './boundary-reading';
 
 type PreviewCardProps = {
@@ -57,7 +56,7 @@ export function PreviewCard({
     ...(duplicateCount > 0
       ? [`${localizeNumberText(String(duplicateCount), locale)} already added`]
       : []),
-    ...(skippedRowCount > 0 ? [`${formatRowCount(skippedRowCount, locale)} skipped`] : []),
+    ...(skippedRowCount > 0 ? [`${formatCount(skippedRowCount, 'row', locale)} skipped`] : []),
     ...(truncatedNoteCount > 0
       ? [`${formatCount(truncatedNoteCount, 'note', locale)} shortened`]
       : []),

@@ -6,7 +6,7 @@ import { ScreenScrollView } from '@/components/screen/screen-scroll-view';
 import { applySourceUnit } from '@/domain/csv/common-units';
 import type { CsvLayout, CsvSuccess } from '@/domain/csv/csv-types';
 import { findNewReadings } from '@/domain/csv/find-new-readings';
-import { formatReadingCount } from '@/domain/trackers/format-tracker-value';
+import { formatCount } from '@/domain/numbers/format-count';
 import { MAX_READING_COUNT } from '@/domain/trackers/reading';
 import { useLocale } from '@/hooks/use-locale';
 import { useSingleCall } from '@/hooks/use-single-call';
@@ -80,7 +80,7 @@ export function PreviewStep({ result, layout, context }: PreviewStepProps): Reac
       </ScreenScrollView>
       <ActionBar>
         <Button
-          label={`Import ${formatReadingCount(newReadings.length, locale)}`}
+          label={`Import ${formatCount(newReadings.length, 'reading', locale)}`}
           onPress={importOnce}
         />
       </ActionBar>

@@ -4,10 +4,10 @@ import { ListRow } from '@/components/list/list-row';
 import { ListSection } from '@/components/list/list-section';
 import { Text } from '@/components/text';
 import type { SkippedRow } from '@/domain/csv/csv-types';
+import { formatCount } from '@/domain/numbers/format-count';
 import { useLocale } from '@/hooks/use-locale';
 import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/theme/text-styles';
 
-import { formatRowCount } from '../choice-labels';
 import { summarizeSkippedRows } from './summarize-skipped-rows';
 
 type SkippedRowSectionProps = { title: string; skippedRows: readonly SkippedRow[] };
@@ -35,7 +35,7 @@ export function SkippedRowSection({
               color="textMuted"
               maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE}
             >
-              {formatRowCount(rowCount, locale)}
+              {formatCount(rowCount, 'row', locale)}
             </Text>
           }
         />

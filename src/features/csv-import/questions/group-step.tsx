@@ -7,9 +7,10 @@ import { Icon } from '@/components/icon';
 import { ListRow } from '@/components/list/list-row';
 import { ListSection } from '@/components/list/list-section';
 import type { RowGroup } from '@/domain/csv/csv-types';
+import { formatCount } from '@/domain/numbers/format-count';
 import { useLocale } from '@/hooks/use-locale';
 
-import { formatRowCount, getGroupLabel } from '../choice-labels';
+import { getGroupLabel } from '../choice-labels';
 import type { ImportContext } from '../import-context';
 import { QuestionLayout } from './question-layout';
 
@@ -48,7 +49,7 @@ export function GroupStep({ groups, context }: GroupStepProps): ReactElement {
               aria-checked={isChecked}
               title={getGroupLabel(name)}
               titleColor={isChecked ? tracker.color : 'text'}
-              subtitle={formatRowCount(rowCount, locale)}
+              subtitle={formatCount(rowCount, 'row', locale)}
               leading={
                 <Icon
                   icon={isChecked ? CircleCheck : Circle}
