@@ -8,9 +8,10 @@ import { useFileExport, type FileExport } from './use-file-export';
 /** Exports the store's data, so the backup also holds changes that have failed to save. */
 export function useBackupExport(showNotice: ShowNotice): FileExport {
   const store = useAppStore();
-  return useFileExport(
-    'Backup',
-    () => createBackupFile(selectPersistedState(store.getState()), new Date()),
+  return useFileExport({
+    createFile: () => createBackupFile(selectPersistedState(store.getState()), new Date()),
+    savedMessage: 'Backup saved',
+    sharedMessage: 'Backup created. Check it’s saved.',
     showNotice,
-  );
+  });
 }

@@ -12,24 +12,33 @@ export type FileExport = {
   onSave?: () => Promise<void>;
 };
 
-/** `fileLabel` starts each notice: "Backup". */
-export function useFileExport(
-  fileLabel: string,
-  createFile: () => OutputFile | Promise<OutputFile>,
-  showNotice: ShowNotice,
-): FileExport {
+type FileExportOptions = {
+  createFile: () => OutputFile | Promise<OutputFile>;
+  savedMessage: string;
+  /** Must not claim a save: the share sheet does not report whether the user canceled. */
+  sharedMessage?: string;
+  showNotice: ShowNotice;
+};
+
+export function useFileExport({
+  createFile,
+  savedMessage,
+  sharedMessage,
+  showNotice,
+}: FileExportOptions): FileExport {
   const { files } = useServices();
   const { runTask } = useExclusiveTask();
 
   async function shareFile(): Promise<void> {
     await files.shareFile(await createFile());
-    // The share sheet does not report whether the user canceled.
-    showNotice({ message: `${fileLabel} created. Check it’s saved.` });
+    if (sharedMessage !== undefined) {
+      showNotice({ message: sharedMessage });
+    }
   }
 
   async function saveFile(): Promise<void> {
     if ((await files.saveFileToDirectory(await createFile())) === 'saved') {
-      showNotice({ message: `${fileLabel} saved` });
+      showNotice({ message: savedMessage });
     }
   }
 

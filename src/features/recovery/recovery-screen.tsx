@@ -10,10 +10,9 @@ import { RecordCountGrid } from '@/components/record-count-grid';
 import { showToast } from '@/components/toast/show-toast';
 import { countRecords } from '@/domain/backup/record-counts';
 import { isInitialState } from '@/domain/persisted-state';
-import { useFileExport } from '@/hooks/use-file-export';
 import { useLocale } from '@/hooks/use-locale';
+import { useRawDataExport } from '@/hooks/use-raw-data-export';
 import type { LoadFailure } from '@/persistence/load-state';
-import { createRawDataFile } from '@/persistence/raw-data';
 import { useServices } from '@/services/use-services';
 
 import { describeCorruption } from './describe-corruption';
@@ -26,7 +25,7 @@ export function RecoveryScreen({ failure, loadData }: RecoveryScreenProps): Reac
   const { storage } = useServices();
   const locale = useLocale();
   const { retryLoading, continueWithValidData, resetData } = useRecoveryActions(loadData);
-  const rawDataExport = useFileExport('Raw data', () => createRawDataFile(storage), showToast);
+  const rawDataExport = useRawDataExport(showToast);
 
   const retryButton = <Button label="Try again" onPress={retryLoading} />;
   const exportRows = (

@@ -6,8 +6,8 @@ import { ExportRows } from '@/components/list/export-rows';
 import { ListSection } from '@/components/list/list-section';
 import { showToast } from '@/components/toast/show-toast';
 import { useExclusiveTask } from '@/hooks/use-exclusive-task';
-import { useFileExport } from '@/hooks/use-file-export';
-import { createRawDataFile, listArchiveKeys } from '@/persistence/raw-data';
+import { useRawDataExport } from '@/hooks/use-raw-data-export';
+import { listArchiveKeys } from '@/persistence/raw-data';
 import { isArchiveKey } from '@/persistence/storage-keys';
 import { useServices } from '@/services/use-services';
 import { flushPendingWrites } from '@/store/flush-pending-writes';
@@ -23,11 +23,7 @@ export function ArchiveSection(): ReactElement | null {
   const dispatch = useAppDispatch();
   const { runTask } = useExclusiveTask();
   const [archiveKeys, setArchiveKeys] = useState<string[]>([]);
-  const archiveExport = useFileExport(
-    'Raw data',
-    () => createRawDataFile(storage, isArchiveKey),
-    showToast,
-  );
+  const archiveExport = useRawDataExport(showToast, isArchiveKey);
 
   useEffect(() => {
     listArchiveKeys(storage).then((keys) => {

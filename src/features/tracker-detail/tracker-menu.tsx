@@ -10,7 +10,7 @@ import { ExportRows } from '@/components/list/export-rows';
 import { ListSection } from '@/components/list/list-section';
 import { ScreenScrollView } from '@/components/screen/screen-scroll-view';
 import { BottomSheet } from '@/components/sheet/bottom-sheet';
-import { showToast, type ToastContent } from '@/components/toast/show-toast';
+import { showToast } from '@/components/toast/show-toast';
 import { formatCount } from '@/domain/numbers/format-count';
 import type { TrackerDisplay } from '@/domain/trackers/tracker-display';
 import { useCsvExport } from '@/hooks/use-csv-export';
@@ -22,17 +22,10 @@ import { useTrackerNavigation } from './use-tracker-navigation';
 
 type TrackerMenuProps = { display: TrackerDisplay; onClose: () => void };
 
-async function runExport(exportCsv: () => Promise<ToastContent | null>): Promise<void> {
-  const toastContent = await exportCsv();
-  if (toastContent !== null) {
-    showToast(toastContent);
-  }
-}
-
 export function TrackerMenu({ display, onClose }: TrackerMenuProps): ReactElement {
   const { tracker, readings } = display;
   const { openTrackerEditor, openGoalEditor, openCsvImport } = useTrackerNavigation(tracker.id);
-  const { shareCsv, saveCsv, canSaveCsv } = useCsvExport(tracker.id);
+  const { onShare, onSave } = useCsvExport(display, showToast);
   const { dashboardName, hasCard, addTrackerCard } = useTrackerCard(tracker.id);
   const { closeScreen } = useScreenNavigation();
   // Closing first returns to the previous screen; a missing tracker redirects to the dashboard.
@@ -71,8 +64,8 @@ export function TrackerMenu({ display, onClose }: TrackerMenuProps): ReactElemen
               <ExportRows
                 fileLabel="CSV"
                 subtitle={formatCount(readings.length, 'reading', display.formatOptions)}
-                onShare={() => closeSheet(() => runExport(shareCsv))}
-                onSave={canSaveCsv ? () => closeSheet(() => runExport(saveCsv)) : undefined}
+                onShare={() => closeSheet(onShare)}
+                onSave={onSave ? () => closeSheet(onSave) : undefined}
               />
             )}
             <ActionRow
