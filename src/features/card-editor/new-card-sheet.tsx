@@ -2,11 +2,13 @@ import { useState, type ReactElement } from 'react';
 
 import { SegmentedControl } from '@/components/segmented-control';
 import { SheetScreen } from '@/components/sheet/sheet-screen';
+import { TrackerForm } from '@/components/tracker-form/tracker-form';
 import type { Card, CardSize } from '@/domain/dashboards/card';
 import type { Tracker } from '@/domain/trackers/tracker';
 import type { CategoryId } from '@/domain/units/category-id';
 import { useDiscardConfirmation } from '@/hooks/use-discard-confirmation';
 import { useInitialSelection } from '@/hooks/use-initial-selection';
+import { useLocale } from '@/hooks/use-locale';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { useAppDispatch } from '@/store/store-hooks';
 import { selectTrackers } from '@/store/trackers-slice';
@@ -14,7 +16,6 @@ import { selectTrackers } from '@/store/trackers-slice';
 import { saveCardDraft, type CardDraft } from './card-draft';
 import { CategoryStep } from './category-step';
 import { ConverterForm } from './converter-form';
-import { NewTrackerStep } from './new-tracker-step';
 import { SizeStep } from './size-step';
 import { TrackerStep } from './tracker-step';
 import { useNewCardDrafts } from './use-new-card-drafts';
@@ -32,6 +33,7 @@ const KIND_OPTIONS = [
 
 export function NewCardSheet({ dashboardId, initialKind }: NewCardSheetProps): ReactElement {
   const dispatch = useAppDispatch();
+  const { regionCode } = useLocale();
   const { closeScreen } = useScreenNavigation();
   const hasTrackers = useInitialSelection((state) => selectTrackers(state).length > 0);
   const firstSteps: Record<Card['kind'], Step> = {
@@ -102,7 +104,10 @@ export function NewCardSheet({ dashboardId, initialKind }: NewCardSheetProps): R
         />
       )}
       {step.name === 'new-tracker' && (
-        <NewTrackerStep
+        <TrackerForm
+          isNew
+          regionCode={regionCode}
+          submitLabel="Choose size"
           header={!hasTrackers && kindControl}
           tracker={newTracker}
           onChange={setNewTracker}

@@ -1,10 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { Button } from '@/components/button';
-import { ActionBar } from '@/components/screen/action-bar';
-import { ScreenScrollView } from '@/components/screen/screen-scroll-view';
 import { TrackerForm } from '@/components/tracker-form/tracker-form';
-import { getTrackerNameError, normalizeTracker } from '@/domain/trackers/edit-tracker';
 import type { Tracker } from '@/domain/trackers/tracker';
 import { useDiscardConfirmation } from '@/hooks/use-discard-confirmation';
 import { useLocale } from '@/hooks/use-locale';
@@ -24,31 +20,16 @@ export function NewTrackerStep({
   onSubmit,
 }: NewTrackerStepProps): ReactElement {
   const { regionCode } = useLocale();
-  const [isSubmitted, setIsSubmitted] = useState(false);
-  const nameErrorMessage = getTrackerNameError(draft.name);
   useDiscardConfirmation(isEdited);
 
-  function submitDraft(): void {
-    setIsSubmitted(true);
-    if (nameErrorMessage === null) {
-      onSubmit(normalizeTracker(draft));
-    }
-  }
-
   return (
-    <>
-      <ScreenScrollView hasActionBar>
-        <TrackerForm
-          isNew
-          tracker={draft}
-          regionCode={regionCode}
-          nameErrorMessage={isSubmitted ? nameErrorMessage : null}
-          onChange={onChange}
-        />
-      </ScreenScrollView>
-      <ActionBar>
-        <Button label="Continue" onPress={submitDraft} />
-      </ActionBar>
-    </>
+    <TrackerForm
+      isNew
+      tracker={draft}
+      regionCode={regionCode}
+      submitLabel="Continue"
+      onChange={onChange}
+      onSubmit={onSubmit}
+    />
   );
 }
