@@ -7,7 +7,7 @@ import { renderApp } from '@testing/render-app';
 
 beforeEach(async () => {
   await renderApp({ initialUrl: '/card-editor' });
-  await pressButton('Choose units');
+  await pressButton('Length');
 });
 
 describeOnPlatform('android', () => {
@@ -18,7 +18,7 @@ describeOnPlatform('android', () => {
   test('the back button returns to the previous step', async () => {
     await pressBackButton();
 
-    expect(screen.getByRole('button', { name: 'Choose units' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Length' })).toBeOnTheScreen();
   });
 
   test('the back button closes the sheet from the first step', async () => {
@@ -34,6 +34,6 @@ describeOnPlatform('ios', () => {
   test('the escape gesture returns to the previous step', () => {
     fireEvent(screen.getByText('New card'), 'accessibilityEscape');
 
-    expect(screen.getByRole('button', { name: 'Choose units' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Length' })).toBeOnTheScreen();
   });
 });
