@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 
+import { chooseFile } from './support/choose-file';
 import { openApp } from './support/open-app';
 import { tapButton } from './support/tap-control';
 
@@ -18,9 +19,7 @@ test('moves the demo data to a fresh install through a backup file', async ({ pa
   await page.evaluate(() => localStorage.clear());
 
   await page.goto('/backup-import');
-  const fileChooser = page.waitForEvent('filechooser');
-  await tapButton(page, 'Choose file');
-  await (await fileChooser).setFiles(backupPath);
+  await chooseFile(page, backupPath);
   await tapButton(page, 'Restore backup');
 
   await expect(page.getByRole('button', { name: /^Everyday/ })).toBeVisible();

@@ -1,5 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 
+import { chooseFile } from './support/choose-file';
 import { getCard } from './support/dashboard';
 import { openApp } from './support/open-app';
 import { tapButton, tapControl } from './support/tap-control';
@@ -8,12 +9,6 @@ async function tapButtons(page: Page, ...names: (string | RegExp)[]) {
   for (const name of names) {
     await tapButton(page, name);
   }
-}
-
-async function chooseFile(page: Page, filePath: string) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await tapButton(page, 'Choose file');
-  await (await fileChooser).setFiles(filePath);
 }
 
 async function addWeightTracker(page: Page) {

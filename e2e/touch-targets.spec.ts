@@ -1,12 +1,9 @@
 import { expect, test } from '@playwright/test';
 
-import { createStorageEntries } from '@/persistence/storage-entries';
-
-import { createDemoState } from '../dev/demo-data/create-demo-state';
 import { SCREEN_PATHS } from '../testing/accessibility/screen-paths';
+import { DEMO_ENTRIES } from './support/demo-state';
 import { openApp } from './support/open-app';
 
-const NOW = '2027-01-09T09:41:00Z';
 const MIN_TARGET_SIZE = 44;
 const CONTROL_SELECTOR =
   'input, textarea, [role=button], [role=radio], [role=checkbox], [role=switch], [role=slider]';
@@ -24,8 +21,7 @@ test.use({ viewport: { width: 320, height: 568 } });
 
 for (const { name, route, controlLabels = [] } of SCREEN_PATHS) {
   test(`${name}: every control is at least 44 × 44 points`, async ({ page }) => {
-    const storageEntries = createStorageEntries(createDemoState(NOW));
-    await openApp(page, { route, storageEntries, now: NOW });
+    await openApp(page, { route, storageEntries: DEMO_ENTRIES });
     for (const label of controlLabels) {
       await page.getByLabel(label, { exact: true }).last().tap();
     }

@@ -11,7 +11,6 @@ export function parseDay(isoDate: string): number {
   return Date.parse(isoDate) / DAY_MS;
 }
 
-export const NOW = '2027-01-09T09:41:00Z';
 export const TODAY = parseDay('2027-01-09');
 export const BRITISH_DATE_OPTIONS: DateOptions = {
   today: TODAY,

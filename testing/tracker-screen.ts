@@ -6,8 +6,8 @@ import type { Tracker } from '@/domain/trackers/tracker';
 
 import { buildState, buildTracker, buildTrackerCard } from './builders';
 import type { FakeServices } from './fake-services';
+import { NOW } from './now';
 import { readStoredState, renderAppWithState } from './stored-state';
-import { NOW } from './tracker-fixtures';
 
 type RenderTrackerOptions = Parameters<typeof renderAppWithState>[1] & {
   tracker?: Partial<Tracker>;

@@ -1,10 +1,8 @@
 import { test } from '@playwright/test';
 
-import { createStorageEntries } from '@/persistence/storage-entries';
-
-import { createDemoState } from '../../dev/demo-data/create-demo-state';
 import { captureState } from '../support/capture-state';
 import { getCard, openCardMenu } from '../support/dashboard';
+import { DEMO_ENTRIES } from '../support/demo-state';
 import { openApp } from '../support/open-app';
 import { tapButton, tapControl } from '../support/tap-control';
 
@@ -34,8 +32,7 @@ test('fresh install', async ({ page }) => {
 });
 
 test('existing data', async ({ page }) => {
-  const storageEntries = createStorageEntries(createDemoState('2027-01-09T09:41:00Z'));
-  await openApp(page, { storageEntries });
+  await openApp(page, { storageEntries: DEMO_ENTRIES });
   await openCardMenu(page, 'Oven');
   await tapButton(page, 'Edit');
   await page.getByText('Edit card').waitFor();

@@ -2,9 +2,11 @@ import { type Page, test } from '@playwright/test';
 
 import { createStorageEntries } from '@/persistence/storage-entries';
 import { buildReading, buildState, buildTracker } from '@testing/builders';
+import { NOW } from '@testing/now';
 
 import { generateReadings } from '../../dev/demo-data/generate-readings';
 import { captureState } from '../support/capture-state';
+import { chooseFile, openFileChooser } from '../support/choose-file';
 import { openApp } from '../support/open-app';
 import { tapButton, tapControl } from '../support/tap-control';
 
@@ -26,7 +28,7 @@ function createHistoryCsv() {
   const rows = generateReadings({
     trackerId: 'tracker-1',
     readingCount: 1826,
-    now: new Date('2027-01-09T09:41:00Z'),
+    now: new Date(NOW),
     getTrendValue: (daysAgo) => 78 + daysAgo / 160 + 1.4 * Math.sin(daysAgo / 58),
     noiseAmplitude: 0.4,
   }).map(({ takenAt, valueBase }) => `${takenAt},${valueBase},14.2,`);
@@ -35,22 +37,15 @@ function createHistoryCsv() {
   return [header, ...rows, '2026-01-05 07:00,80,,After a run', '2031-01-01,77,,'].join('\n');
 }
 
-async function openFileChooser(page: Page) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await tapButton(page, /^Choose (another )?file/);
-  return fileChooser;
-}
-
-async function pickFile(page: Page, content: string | Uint8Array, name = 'weight.csv') {
-  const fileChooser = await openFileChooser(page);
-  await fileChooser.setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
+async function chooseCsvFile(page: Page, content: string | Uint8Array, name = 'weight.csv') {
+  await chooseFile(page, { name, mimeType: 'text/csv', buffer: Buffer.from(content) });
   await page.getByText('your file…').waitFor({ state: 'detached' });
 }
 
 test('CSV import with no tracker', async ({ page }) => {
   await openApp(page, { route: '/csv-import' });
   await captureState(page, 'csv-import-start');
-  await pickFile(page, createHistoryCsv());
+  await chooseCsvFile(page, createHistoryCsv());
   await captureState(page, 'csv-import-no-tracker');
   await tapButton(page, 'Set up a tracker');
   await captureState(page, 'csv-import-new-tracker');
@@ -63,9 +58,9 @@ test('CSV import with no tracker', async ({ page }) => {
 
 test('CSV import preview', async ({ page }) => {
   await openApp(page, { route: WEIGHT_ROUTE, storageEntries: STORAGE_ENTRIES });
-  await pickFile(page, 'Date,Weight (kg)\n2026-01-05 07:00,80');
+  await chooseCsvFile(page, 'Date,Weight (kg)\n2026-01-05 07:00,80');
   await captureState(page, 'csv-import-nothing-new');
-  await pickFile(page, createHistoryCsv());
+  await chooseCsvFile(page, createHistoryCsv());
   await captureState(page, 'csv-import-preview');
   await page.getByText('Not measured').scrollIntoViewIfNeeded();
   await captureState(page, 'csv-import-skipped-rows');
@@ -75,7 +70,10 @@ test('CSV import preview', async ({ page }) => {
 
 test('CSV import of a two-digit year and a long note', async ({ page }) => {
   await openApp(page, { route: WEIGHT_ROUTE, storageEntries: STORAGE_ENTRIES });
-  await pickFile(page, `Date,kg,Note\n12/03/14,80,${'x'.repeat(300)}\n12/03/15,,\n12/03/16,79,`);
+  await chooseCsvFile(
+    page,
+    `Date,kg,Note\n12/03/14,80,${'x'.repeat(300)}\n12/03/15,,\n12/03/16,79,`,
+  );
   await captureState(page, 'csv-import-question-year');
   await tapButton(page, /Year first/);
   await page.getByText('Columns').waitFor();
@@ -86,7 +84,7 @@ test('CSV import of a two-digit year and a long note', async ({ page }) => {
 
 test('CSV import questions', async ({ page }) => {
   await openApp(page, { route: '/csv-import', storageEntries: STORAGE_ENTRIES });
-  await pickFile(page, ACTIVITIES_CSV, 'Activities.csv');
+  await chooseCsvFile(page, ACTIVITIES_CSV, 'Activities.csv');
   await captureState(page, 'csv-import-question-tracker');
   await tapButton(page, /^Weight/);
   await captureState(page, 'csv-import-question-column');
@@ -116,7 +114,7 @@ test('CSV import errors', async ({ page }) => {
     'no-usable-rows': 'Date,Weight (kg)\n2031-03-14,80\n2026-03-15,--\n2026-03-16,heavy',
   };
   for (const [errorName, content] of Object.entries(contentsByErrorName)) {
-    await pickFile(page, content);
+    await chooseCsvFile(page, content);
     await captureState(page, `csv-import-error-${errorName}`);
   }
   const fileChooser = await openFileChooser(page);
@@ -131,7 +129,7 @@ test('CSV import errors', async ({ page }) => {
 test('CSV import at 200% text', async ({ page }) => {
   await openApp(page, { route: `${WEIGHT_ROUTE}&fontScale=2`, storageEntries: STORAGE_ENTRIES });
   await captureState(page, 'csv-import-start-large-text');
-  await pickFile(page, createHistoryCsv().replace('Weight (kg)', 'Weight'));
+  await chooseCsvFile(page, createHistoryCsv().replace('Weight (kg)', 'Weight'));
   await captureState(page, 'csv-import-question-large-text');
   await tapButton(page, /^Kilograms/);
   await page.getByText('Columns').waitFor();

@@ -4,15 +4,14 @@ import { createStorageEntries } from '@/persistence/storage-entries';
 import { buildState } from '@testing/builders';
 import { buildNumberedDashboards } from '@testing/dashboard-builders';
 
-import { createDemoState } from '../../dev/demo-data/create-demo-state';
 import { captureState } from '../support/capture-state';
+import { DEMO_ENTRIES } from '../support/demo-state';
 import { openApp } from '../support/open-app';
 import { tapButton } from '../support/tap-control';
 import { startTouch } from '../support/touch';
 
 test('switcher', async ({ page }) => {
-  const storageEntries = createStorageEntries(createDemoState('2027-01-09T09:41:00Z'));
-  await openApp(page, { storageEntries });
+  await openApp(page, { storageEntries: DEMO_ENTRIES });
   await tapButton(page, /switch dashboard/);
   await captureState(page, 'dashboards-list');
   await tapButton(page, 'Edit');

@@ -12,14 +12,12 @@ import {
 } from '@testing/builders';
 import { buildNumberedCards } from '@testing/dashboard-builders';
 
-import { createDemoState } from '../../dev/demo-data/create-demo-state';
 import { captureState } from '../support/capture-state';
 import { getCard, openCardMenu } from '../support/dashboard';
+import { DEMO_ENTRIES } from '../support/demo-state';
 import { openApp } from '../support/open-app';
 import { tapButton } from '../support/tap-control';
 import { startTouch } from '../support/touch';
-
-const DEMO_ENTRIES = createStorageEntries(createDemoState('2027-01-09T09:41:00Z'));
 
 test('empty', async ({ page }) => {
   await openApp(page);

@@ -1,13 +1,9 @@
 import { test } from '@playwright/test';
 
-import { createStorageEntries } from '@/persistence/storage-entries';
-
-import { createDemoState } from '../../dev/demo-data/create-demo-state';
 import { captureState } from '../support/capture-state';
+import { DEMO_ENTRIES } from '../support/demo-state';
 import { openApp } from '../support/open-app';
 import { tapButton, tapControl } from '../support/tap-control';
-
-const DEMO_ENTRIES = createStorageEntries(createDemoState('2027-01-09T09:41:00Z'));
 
 test('one corrupt tracker', async ({ page }) => {
   const storageEntries = { ...DEMO_ENTRIES, 'tracker:waist': '{"schemaVer' };

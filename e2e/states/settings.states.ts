@@ -4,20 +4,16 @@ import { createBackupFile } from '@/persistence/create-backup-file';
 import { createStorageEntries } from '@/persistence/storage-entries';
 import { buildConverterCard, buildDashboard, buildState, buildTracker } from '@testing/builders';
 
-import { createDemoState } from '../../dev/demo-data/create-demo-state';
 import { captureState } from '../support/capture-state';
+import { chooseFile } from '../support/choose-file';
+import { DEMO_STATE } from '../support/demo-state';
 import { openApp } from '../support/open-app';
 import { tapButton, tapControl } from '../support/tap-control';
 
-const DEMO_STATE = createDemoState('2027-01-09T09:41:00Z');
 const BACKUP_TEXT = createBackupFile(DEMO_STATE, new Date('2027-01-09T08:15:00Z')).text;
 
-async function chooseFile(page: Page, content: string | Buffer) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await tapButton(page, /^Choose/);
-  await (
-    await fileChooser
-  ).setFiles({
+async function chooseBackupFile(page: Page, content: string | Buffer) {
+  await chooseFile(page, {
     name: 'units-backup-2027-01-09.json',
     mimeType: 'application/json',
     buffer: Buffer.from(content),
@@ -57,7 +53,7 @@ test('no trackers, and restoring a fresh install', async ({ page }) => {
 
   await tapButton(page, 'Import a backup');
   await captureState(page, 'backup-import');
-  await chooseFile(page, BACKUP_TEXT);
+  await chooseBackupFile(page, BACKUP_TEXT);
   await captureState(page, 'backup-restore');
 });
 
@@ -65,18 +61,18 @@ test('adding a backup', async ({ page }) => {
   const storageEntries = createStorageEntries(buildState({ cards: [buildConverterCard()] }));
   await openApp(page, { route: '/settings', storageEntries });
   await tapButton(page, 'Import a backup');
-  await chooseFile(page, BACKUP_TEXT);
+  await chooseBackupFile(page, BACKUP_TEXT);
   await captureState(page, 'backup-preview');
   await tapButton(page, 'Add to this phone');
   await page.getByText('About and privacy').scrollIntoViewIfNeeded();
   await captureState(page, 'backup-imported');
 
   await page.getByRole('button', { name: 'Import a backup' }).dispatchEvent('click');
-  await chooseFile(page, BACKUP_TEXT);
+  await chooseBackupFile(page, BACKUP_TEXT);
   await captureState(page, 'backup-nothing-new');
 
   const dashboards = Array.from({ length: 20 }, (_, index) => buildDashboard({ id: `d${index}` }));
-  await chooseFile(page, createBackupFile(buildState({ dashboards }), new Date()).text);
+  await chooseBackupFile(page, createBackupFile(buildState({ dashboards }), new Date()).text);
   await captureState(page, 'backup-over-limit');
 });
 
@@ -90,7 +86,7 @@ test('backup file errors', async ({ page }) => {
     'newer-version': BACKUP_TEXT.replace('"schemaVersion":1', '"schemaVersion":99'),
   };
   for (const [errorName, content] of Object.entries(contentsByErrorName)) {
-    await chooseFile(page, content);
+    await chooseBackupFile(page, content);
     await captureState(page, `backup-error-${errorName}`);
   }
 });
@@ -100,7 +96,7 @@ test('settings at 200% text', async ({ page }) => {
   await openApp(page, { route: '/settings?fontScale=2', storageEntries });
   await captureState(page, 'settings-large-text');
   await tapButton(page, 'Import a backup');
-  await chooseFile(page, BACKUP_TEXT);
+  await chooseBackupFile(page, BACKUP_TEXT);
   await page.getByText('Readings', { exact: true }).scrollIntoViewIfNeeded();
   await captureState(page, 'backup-large-text');
 });

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { NOW } from '@testing/now';
+
 type OpenAppOptions = {
   /** Path with any of the preview's URL parameters, such as `/settings?fontScale=2`. */
   route?: string;
@@ -9,7 +11,6 @@ type OpenAppOptions = {
   now?: string;
 };
 
-const DEFAULT_NOW = '2027-01-09T09:41:00Z';
 /** A development server builds the bundle during the first load. */
 const LOAD_TIMEOUT_MS = 110_000;
 const MAX_HEIGHT_WITHOUT_HOME_INDICATOR = 700;
@@ -48,7 +49,7 @@ async function emulateBottomInset(page: Page): Promise<void> {
 /** Opens the preview, and resolves when the first screen shows text. Call it once for each page. */
 export async function openApp(
   page: Page,
-  { route = '/', storageEntries = {}, now = DEFAULT_NOW }: OpenAppOptions = {},
+  { route = '/', storageEntries = {}, now = NOW }: OpenAppOptions = {},
 ): Promise<void> {
   page.on('pageerror', (error) => {
     throw error;

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import type { Reading } from '@/domain/trackers/reading';
 import type { Tracker } from '@/domain/trackers/tracker';
 import { createStorageEntries } from '@/persistence/storage-entries';
+import { NOW } from '@testing/now';
 
 import { createDemoTrackers } from '../../dev/demo-data/demo-trackers';
 import { buildState, buildTracker } from '../../testing/builders';
@@ -10,7 +11,7 @@ import { openApp } from './open-app';
 
 type OpenTrackerOptions = { route?: string; tracker?: Partial<Tracker>; readings?: Reading[] };
 
-const { readingsByTrackerId } = createDemoTrackers(new Date('2027-01-09T09:41:00Z'));
+const { readingsByTrackerId } = createDemoTrackers(new Date(NOW));
 
 /** Five years of noisy daily weights, up to today. */
 export const WEIGHT_READINGS = readingsByTrackerId.weight ?? [];

@@ -13,7 +13,7 @@ type Tile<Id> = { id: Id; name: string; color: CategoryId };
 type TileGridProps<Id> = {
   tiles: readonly Tile<Id>[];
   selectedId?: Id;
-  /** For a grid that has a screen to itself. */
+  /** For a grid that fills its screen. */
   isLarge?: boolean;
   onSelect: (id: Id) => void;
   renderIllustration: (tile: Tile<Id>, size: number) => ReactElement;

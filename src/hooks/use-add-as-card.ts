@@ -16,7 +16,7 @@ export function useAddAsCard(showNotice: ShowNotice): (conversion: Conversion) =
   const playHaptic = useHaptics();
   const { returnToDashboard } = useScreenNavigation();
   const dashboardId = useAppSelector(selectActiveDashboardId);
-  // The screen takes taps while it closes.
+  // The screen receives taps while it closes.
   const isAdded = useRef(false);
 
   return (conversion) => {

@@ -1,11 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildDashboard, buildState, buildTracker, buildTrackerCard } from '../builders';
+import { NOW } from '../now';
 import { pickDateTime } from '../pick-date-time';
 import { pressButton, pressControl } from '../press-control';
 import { pressKeys } from '../press-keys';
 import { readStoredState, renderAppWithState } from '../stored-state';
-import { buildReadings, NOW } from '../tracker-fixtures';
+import { buildReadings } from '../tracker-fixtures';
 import { findChartNodes, getChart, readStoredReadings, renderTracker } from '../tracker-screen';
 
 describe('acceptance check 8: add reading', () => {

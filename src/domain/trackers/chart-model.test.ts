@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 
 import { buildReading, buildTracker } from '@testing/builders';
+import { NOW } from '@testing/now';
 import { setTimeZone } from '@testing/time-zone';
-import { buildReadings, NOW, parseDay, TODAY } from '@testing/tracker-fixtures';
+import { buildReadings, parseDay, TODAY } from '@testing/tracker-fixtures';
 
 import { generateReadings } from '../../../dev/demo-data/generate-readings';
 import { createChartModel } from './chart-model';

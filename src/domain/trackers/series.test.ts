@@ -1,5 +1,6 @@
 import { buildTracker } from '@testing/builders';
-import { buildReadings, buildTrackerInUnit, NOW, parseDay, TODAY } from '@testing/tracker-fixtures';
+import { NOW } from '@testing/now';
+import { buildReadings, buildTrackerInUnit, parseDay, TODAY } from '@testing/tracker-fixtures';
 
 import { generateReadings } from '../../../dev/demo-data/generate-readings';
 import { createPeriodSeries, createSeries, findNearestPoint } from './series';

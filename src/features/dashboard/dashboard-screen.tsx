@@ -24,7 +24,7 @@ export function DashboardScreen(): ReactElement {
   );
   const stopReordering = useCallback(() => setIsReordering(false), []);
 
-  // In reorder mode, the card menu can open an editor or take the last card away.
+  // In reorder mode, the card menu can open an editor or remove the last card.
   useFocusEffect(useCallback(() => stopReordering, [stopReordering]));
   if (isReordering && !hasCards) {
     stopReordering();

@@ -3,10 +3,11 @@ import { screen } from 'expo-router/testing-library';
 import { advanceTime } from '@testing/advance-time';
 import { changeAppState } from '@testing/app-state';
 import { buildState, buildTracker } from '@testing/builders';
+import { NOW } from '@testing/now';
 import { pressButton, pressSheetButton } from '@testing/press-control';
 import { readStoredState, renderAppWithState } from '@testing/stored-state';
 import { setTimeZone } from '@testing/time-zone';
-import { buildReadings, NOW } from '@testing/tracker-fixtures';
+import { buildReadings } from '@testing/tracker-fixtures';
 import { findChartNodes, renderTracker } from '@testing/tracker-screen';
 
 import { generateReadings } from '../../../dev/demo-data/generate-readings';
