@@ -1,4 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
 
 import {
   changeTrackerType,
@@ -41,6 +42,7 @@ export function TrackerForm({
   onChange,
   onSubmit,
 }: TrackerFormProps): ReactElement {
+  const nameInputRef = useRef<TextInput>(null);
   const [isErrorVisible, setIsErrorVisible] = useState(false);
   const nameError = getTrackerNameError(tracker.name);
 
@@ -49,6 +51,8 @@ export function TrackerForm({
       onSubmit(normalizeTracker(tracker));
     } else {
       setIsErrorVisible(true);
+      // Focusing also scrolls the field and its error into view.
+      nameInputRef.current?.focus();
     }
   }
 
@@ -64,6 +68,7 @@ export function TrackerForm({
           />
         )}
         <TextField
+          ref={nameInputRef}
           label="Name"
           value={tracker.name}
           placeholder={tracker.type === 'custom' ? 'Body fat, resting pulse…' : undefined}

@@ -51,7 +51,7 @@ export function NewDashboardSheet(): ReactElement {
     return (
       <LimitSheet
         title={TITLE}
-        heading="No room for another"
+        heading="No room for more"
         message={DASHBOARD_LIMIT_MESSAGE}
         onClose={closeScreen}
       />
