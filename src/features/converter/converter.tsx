@@ -52,7 +52,7 @@ export function Converter({
   const { state, pressKey, focusField, setConversion } = useConverter({
     initialConversion,
     onChange,
-    onRefuseKey: startShake,
+    onRejectKey: startShake,
   });
   const pasteQuantity = usePaste(state, setConversion);
   const [pickerTarget, setPickerTarget] = useState<PickerTarget | null>(null);

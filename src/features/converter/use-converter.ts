@@ -15,7 +15,7 @@ import { useNumberFormat } from '@/hooks/use-number-format';
 type ConverterOptions = {
   initialConversion: Conversion;
   onChange?: (conversion: Conversion) => void;
-  onRefuseKey: () => void;
+  onRejectKey: () => void;
 };
 
 /** Every function has a stable identity. */
@@ -30,7 +30,7 @@ type Converter = {
 export function useConverter({
   initialConversion,
   onChange,
-  onRefuseKey,
+  onRejectKey,
 }: ConverterOptions): Converter {
   const formatOptions = useNumberFormat();
   const playHaptic = useHaptics();
@@ -52,7 +52,7 @@ export function useConverter({
     const nextState = applyConverterKey(latestState.current, key);
     if (nextState === null) {
       playHaptic('error');
-      onRefuseKey();
+      onRejectKey();
       return;
     }
     playHaptic('key-press');

@@ -13,7 +13,6 @@ import { isInitialState } from '@/domain/persisted-state';
 import { useLocale } from '@/hooks/use-locale';
 import { useRawDataExport } from '@/hooks/use-raw-data-export';
 import type { LoadFailure } from '@/persistence/load-state';
-import { useServices } from '@/services/use-services';
 
 import { describeCorruption } from './describe-corruption';
 import { RecoveryLayout } from './recovery-layout';
@@ -22,7 +21,6 @@ import { useRecoveryActions } from './use-recovery-actions';
 type RecoveryScreenProps = { failure: LoadFailure; loadData: () => Promise<boolean> };
 
 export function RecoveryScreen({ failure, loadData }: RecoveryScreenProps): ReactElement {
-  const { storage } = useServices();
   const locale = useLocale();
   const { retryLoading, continueWithValidData, resetData } = useRecoveryActions(loadData);
   const rawDataExport = useRawDataExport(showToast);
