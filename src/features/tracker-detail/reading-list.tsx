@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { createReadingListItems } from '@/domain/trackers/reading-list-items';
@@ -20,11 +20,13 @@ const INITIAL_ITEM_COUNT = 200;
 const SCROLL_ANCHORING = { disabled: true };
 
 export function ReadingList({ display, header, onOpenReading }: ReadingListProps): ReactElement {
+  // FlashList mounts a screenful of rows before its first frame, even when the header covers them.
+  const canMountRows = useDeferredValue(true, false);
   const { readings } = display;
   const [maxItemCount, setMaxItemCount] = useState(INITIAL_ITEM_COUNT);
   const items = useMemo(
-    () => createReadingListItems(readings, maxItemCount),
-    [readings, maxItemCount],
+    () => (canMountRows ? createReadingListItems(readings, maxItemCount) : []),
+    [canMountRows, readings, maxItemCount],
   );
   return (
     <FlashList
