@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -27,7 +27,10 @@ export function useMountedCells(cells: GridCell[]): GridCell[] {
       return undefined;
     }
     const nextHeight = mountedHeight + viewportHeight;
-    const timeoutId = setTimeout(() => setMountedHeight(nextHeight), BATCH_DELAY_MS);
+    const timeoutId = setTimeout(() => {
+      // A transition yields to input, so the mounted cards respond while the others render.
+      startTransition(() => setMountedHeight(nextHeight));
+    }, BATCH_DELAY_MS);
     return () => clearTimeout(timeoutId);
   }, [isComplete, mountedHeight, viewportHeight]);
 
