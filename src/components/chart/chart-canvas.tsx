@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CartesianChart } from 'victory-native';
 
@@ -33,6 +33,8 @@ export function ChartCanvas({
   children,
 }: ChartCanvasProps): ReactElement {
   const { colors } = useTheme();
+  // A chart is slow to mount, so the text around it is shown first.
+  const canMountChart = useDeferredValue(true, false);
   const size = { width: frame.width, height: frame.height };
   const data = points.map((point) => ({
     day: getIntervalFraction(point.day, frame.days),
@@ -43,32 +45,34 @@ export function ChartCanvas({
 
   return (
     <View aria-hidden style={[styles.canvas, size]}>
-      <CartesianChart
-        data={data}
-        xKey="day"
-        yKeys={['reading', 'trend']}
-        explicitSize={size}
-        padding={frame.padding}
-        domain={FRACTION_DOMAIN}
-        yAxis={[
-          { tickValues, tickCount: tickValues.length, lineColor: colors.border, lineWidth: 1 },
-        ]}
-        // Unlike children, this is not clipped to the plot, so a dot at its edge stays whole.
-        renderOutside={(chart) => (
-          <>
-            {children}
-            <SeriesLines
-              readingPoints={chart.points.reading}
-              trendPoints={isTrendVisible ? chart.points.trend : null}
-              bounds={chart.chartBounds}
-              lineColor={colors[color]}
-              surfaceColor={colors.surface}
-            />
-          </>
-        )}
-      >
-        {() => null}
-      </CartesianChart>
+      {canMountChart && (
+        <CartesianChart
+          data={data}
+          xKey="day"
+          yKeys={['reading', 'trend']}
+          explicitSize={size}
+          padding={frame.padding}
+          domain={FRACTION_DOMAIN}
+          yAxis={[
+            { tickValues, tickCount: tickValues.length, lineColor: colors.border, lineWidth: 1 },
+          ]}
+          // Unlike children, this is not clipped to the plot, so a dot at its edge stays whole.
+          renderOutside={(chart) => (
+            <>
+              {children}
+              <SeriesLines
+                readingPoints={chart.points.reading}
+                trendPoints={isTrendVisible ? chart.points.trend : null}
+                bounds={chart.chartBounds}
+                lineColor={colors[color]}
+                surfaceColor={colors.surface}
+              />
+            </>
+          )}
+        >
+          {() => null}
+        </CartesianChart>
+      )}
     </View>
   );
 }
