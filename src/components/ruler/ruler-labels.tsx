@@ -12,7 +12,7 @@ import { useTheme } from '@/theme/use-theme';
 import { Text } from '../text';
 import { TICK_SPACING } from './ruler-metrics';
 
-type RulerLabelsProps = {
+export type RulerLabelsProps = {
   animatedPosition: SharedValue<number>;
   /** The position of the major tick nearest to the marker. */
   centerPosition: number;

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import type { AccessibilityActionEvent } from 'react-native';
 import { clamp } from 'react-native-reanimated';
 
 import type { Separators } from '@/domain/numbers/format-options';
@@ -8,9 +7,7 @@ import { getRulerPosition, getRulerRange, getRulerValue } from '@/domain/ruler/r
 import { getTickPattern } from '@/domain/ruler/ruler-scale';
 import type { DisplayUnit } from '@/domain/units/unit-definition';
 
-import { RulerLabels } from './ruler-labels';
-import { RulerOverlay } from './ruler-overlay';
-import { RulerTicks } from './ruler-ticks';
+import { DraggableScale } from './draggable-scale';
 import { RulerTrack } from './ruler-track';
 import { useRulerGesture } from './use-ruler-gesture';
 
@@ -85,27 +82,17 @@ export function Ruler({
       accessibilityActions={ADJUSTMENT_ACTIONS}
       onAccessibilityAction={canMove ? handleAccessibilityAction : undefined}
     >
-      <GestureDetector gesture={panGesture}>
-        <View collapsable={false} style={styles.scale}>
-          <RulerTicks animatedPosition={animatedPosition} tickPattern={tickPattern} width={width} />
-          {isOnScale && (
-            <RulerLabels
-              animatedPosition={animatedPosition}
-              centerPosition={Math.round(position / tickPattern.length) * tickPattern.length}
-              minimumPosition={minimumPosition}
-              patternLength={tickPattern.length}
-              unit={unit}
-              separators={separators}
-              width={width}
-            />
-          )}
-          <RulerOverlay />
-        </View>
-      </GestureDetector>
+      <DraggableScale
+        panGesture={panGesture}
+        animatedPosition={animatedPosition}
+        tickPattern={tickPattern}
+        hasLabels={isOnScale}
+        centerPosition={Math.round(position / tickPattern.length) * tickPattern.length}
+        minimumPosition={minimumPosition}
+        unit={unit}
+        separators={separators}
+        width={width}
+      />
     </RulerTrack>
   );
 }
-
-const styles = StyleSheet.create({
-  scale: { flex: 1 },
-});
