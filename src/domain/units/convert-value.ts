@@ -1,5 +1,5 @@
 import type { UnitScale } from './unit-definition';
-import { getUnit, type Unit, type UnitId } from './units';
+import { getUnit, UNITS_BY_ID, type Unit, type UnitId } from './units';
 
 const IDENTITY_SCALE: UnitScale = { factor: 1, offset: 0, isInverse: false };
 
@@ -24,8 +24,8 @@ export function convertValue(value: number, fromUnitId: UnitId, toUnitId: UnitId
   if (fromUnitId === toUnitId) {
     return value;
   }
-  const fromUnit = getUnit(fromUnitId);
-  const toUnit = getUnit(toUnitId);
+  const fromUnit = UNITS_BY_ID[fromUnitId];
+  const toUnit = UNITS_BY_ID[toUnitId];
   if (fromUnit.categoryId !== toUnit.categoryId) {
     throw new Error(`fromUnitId ${fromUnitId} and toUnitId ${toUnitId} have different categories`);
   }

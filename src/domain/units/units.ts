@@ -49,7 +49,7 @@ export const UNITS: readonly Unit[] = CATEGORY_IDS.flatMap((categoryId) =>
 
 export const UNIT_IDS: readonly UnitId[] = UNITS.map((unit) => unit.id);
 
-const UNITS_BY_ID = Object.fromEntries(UNITS.map((unit) => [unit.id, unit])) as Record<
+export const UNITS_BY_ID = Object.fromEntries(UNITS.map((unit) => [unit.id, unit])) as Record<
   UnitId,
   Unit
 >;
