@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ErrorText } from '@/components/error-text';
@@ -24,7 +24,7 @@ type DateTimeRowProps = {
   onPress: (part: ReadingTimePart) => void;
 };
 
-export function DateTimeRow({
+export const DateTimeRow = memo(function DateTimeRow({
   readingTime,
   display: { tracker, dateOptions },
   openPart,
@@ -78,7 +78,7 @@ export function DateTimeRow({
       {errorMessage !== null && <ErrorText message={errorMessage} style={styles.error} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { paddingLeft: CARD_PADDING, paddingRight: 12 },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/text';
@@ -10,7 +10,11 @@ import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/theme/text-styles';
 
 type NoteFieldProps = { note: string; onChange: (note: string) => void; onFocus: () => void };
 
-export function NoteField({ note, onChange, onFocus }: NoteFieldProps): ReactElement {
+export const NoteField = memo(function NoteField({
+  note,
+  onChange,
+  onFocus,
+}: NoteFieldProps): ReactElement {
   return (
     <View style={[styles.row, !useIsShortWindow() && styles.tallRow]}>
       <TextInput
@@ -37,7 +41,7 @@ export function NoteField({ note, onChange, onFocus }: NoteFieldProps): ReactEle
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: 8, paddingHorizontal: CARD_PADDING },

@@ -5,6 +5,7 @@ import { Keyboard, Platform, useWindowDimensions } from 'react-native';
 import { IconButton } from '@/components/icon-button';
 import { ListSection } from '@/components/list/list-section';
 import { SheetScreen } from '@/components/sheet/sheet-screen';
+import { useStableCallback } from '@/components/use-stable-callback';
 import { ValueFormLayout } from '@/components/value-input/value-form-layout';
 import { ValueKeypad } from '@/components/value-input/value-keypad';
 import { ValuePanel } from '@/components/value-input/value-panel';
@@ -48,6 +49,12 @@ export function ReadingEditor({ display, reading }: ReadingEditorProps): ReactEl
     setOpenPart(part);
   }
 
+  // Stable, so that a key press or ruler step renders neither the date nor the note.
+  const togglePicker = useStableCallback((part: ReadingTimePart) => {
+    changeOpenPart(part === openPart ? null : part);
+  });
+  const closePicker = useStableCallback(() => setOpenPart(null));
+
   return (
     <SheetScreen
       title={reading === null ? 'New reading' : 'Edit reading'}
@@ -79,7 +86,7 @@ export function ReadingEditor({ display, reading }: ReadingEditorProps): ReactEl
                 part={openPart}
                 readingTime={form.readingTime}
                 onChange={form.changeReadingTime}
-                onClose={() => setOpenPart(null)}
+                onClose={closePicker}
               />
             )}
           </>
@@ -99,9 +106,9 @@ export function ReadingEditor({ display, reading }: ReadingEditorProps): ReactEl
             display={display}
             openPart={openPart}
             errorMessage={form.timeErrorMessage}
-            onPress={(part) => changeOpenPart(part === openPart ? null : part)}
+            onPress={togglePicker}
           />
-          <NoteField note={form.note} onChange={form.setNote} onFocus={() => setOpenPart(null)} />
+          <NoteField note={form.note} onChange={form.setNote} onFocus={closePicker} />
         </ListSection>
       </ValueFormLayout>
     </SheetScreen>
