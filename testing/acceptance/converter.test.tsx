@@ -1,10 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildConverterCard, buildState } from '@testing/builders';
-import { dragRuler, renderConverter, selectPickerOption } from '@testing/converter-actions';
 import { pressKeys } from '@testing/press-keys';
 import { renderApp, restartApp } from '@testing/render-app';
 import { renderAppWithState } from '@testing/stored-state';
+
+import { dragRuler, renderConverter, selectPickerOption } from '../screens/converter-screen';
 
 describe('acceptance check 2: converter', () => {
   test('a new length card converts 5 ft 11 in to 180.34 cm', async () => {

@@ -1,10 +1,10 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
 
-import { getCardLabels } from '@testing/dashboard-screen';
 import { renderApp } from '@testing/render-app';
 
 import { pressButton, pressControl } from '../press-control';
+import { getCardLabels } from '../screens/dashboard-screen';
 
 async function createCookingDashboard() {
   await renderApp();

@@ -1,10 +1,10 @@
 import { buildState } from '@testing/builders';
 import { buildNumberedCards } from '@testing/dashboard-builders';
-import { chooseCardMenuItem, dropCard, getCardTitles } from '@testing/dashboard-screen';
 import { restartApp } from '@testing/render-app';
 import { renderAppWithState } from '@testing/stored-state';
 
 import { pressButton } from '../press-control';
+import { chooseCardMenuItem, dropCard, getCardTitles } from '../screens/dashboard-screen';
 
 describe('acceptance check 6: duplicate and reorder', () => {
   test('a duplicate dragged to the first position is still there after a restart', async () => {

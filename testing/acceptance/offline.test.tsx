@@ -2,7 +2,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { TICK_SPACING } from '@/components/ruler/ruler-metrics';
-import { chooseCardMenuItem, dropCard, getCard, getCardLabels } from '@testing/dashboard-screen';
 import { dragPanGesture } from '@testing/gestures';
 import { takeNetworkCalls } from '@testing/network-guard';
 import { pickDateTime } from '@testing/pick-date-time';
@@ -11,6 +10,7 @@ import { renderApp, restartApp } from '@testing/render-app';
 import { readStoredState } from '@testing/stored-state';
 
 import { pressButton, pressControl } from '../press-control';
+import { chooseCardMenuItem, dropCard, getCard, getCardLabels } from '../screens/dashboard-screen';
 
 async function pressButtons(...names: (string | RegExp)[]) {
   for (const name of names) {

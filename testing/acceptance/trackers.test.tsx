@@ -5,9 +5,14 @@ import { NOW } from '../now';
 import { pickDateTime } from '../pick-date-time';
 import { pressButton, pressControl } from '../press-control';
 import { pressKeys } from '../press-keys';
+import {
+  findChartNodes,
+  getChart,
+  readStoredReadings,
+  renderTracker,
+} from '../screens/tracker-screen';
 import { readStoredState, renderAppWithState } from '../stored-state';
 import { buildReadings } from '../tracker-fixtures';
-import { findChartNodes, getChart, readStoredReadings, renderTracker } from '../tracker-screen';
 
 describe('acceptance check 8: add reading', () => {
   beforeEach(async () => {

@@ -4,10 +4,10 @@ import { AccessibilityInfo } from 'react-native';
 import { advanceTime } from '../advance-time';
 import { recordAnnouncements } from '../announcements';
 import { buildConverterCard, buildState } from '../builders';
-import { renderConverter } from '../converter-actions';
-import { chooseCardMenuItem } from '../dashboard-screen';
 import { describeOnPlatform } from '../describe-on-platform';
 import { pressButton } from '../press-control';
+import { renderConverter } from '../screens/converter-screen';
+import { chooseCardMenuItem } from '../screens/dashboard-screen';
 import { renderAppWithState } from '../stored-state';
 
 const METER_CARD = { value: 1, fromUnitId: 'meter', toUnitId: 'centimeter' } as const;

@@ -2,8 +2,8 @@ import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CartesianChart } from 'victory-native';
 
-import { getIntervalFraction } from '@/domain/trackers/interval';
-import type { SeriesPoint } from '@/domain/trackers/series';
+import { getIntervalFraction } from '@/domain/trackers/chart/interval';
+import type { SeriesPoint } from '@/domain/trackers/series/series';
 import type { ColorName } from '@/theme/themes';
 import { useTheme } from '@/theme/use-theme';
 

@@ -1,6 +1,6 @@
 import { formatRulerLabel } from '@/domain/ruler/ruler-scale';
-import type { ChartPlot } from '@/domain/trackers/chart-model';
-import { createTimeTicks, type TimeTick } from '@/domain/trackers/time-axis';
+import type { ChartPlot } from '@/domain/trackers/chart/chart-model';
+import { createTimeTicks, type TimeTick } from '@/domain/trackers/chart/time-axis';
 import type { TrackerDisplay } from '@/domain/trackers/tracker-display';
 import { getDisplayUnit } from '@/domain/trackers/tracker-unit';
 import { MONO_CHARACTER_WIDTH_EM, TEXT_STYLES } from '@/theme/text-styles';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ChartGoal } from '@/domain/trackers/chart-goal';
+import type { ChartGoal } from '@/domain/trackers/chart/chart-goal';
 import { getTintColor } from '@/theme/get-tint-color';
 import { PILL_RADIUS } from '@/theme/metrics';
 import { useTheme } from '@/theme/use-theme';

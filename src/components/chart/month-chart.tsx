@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { createChartModel } from '@/domain/trackers/chart-model';
-import { CURRENT_MONTH_VIEW } from '@/domain/trackers/chart-period';
+import { createChartModel } from '@/domain/trackers/chart/chart-model';
+import { CURRENT_MONTH_VIEW } from '@/domain/trackers/chart/chart-period';
 import type { TrackerDisplay } from '@/domain/trackers/tracker-display';
 
 import { createChartLayout } from './chart-layout';

@@ -1,4 +1,4 @@
-import { getIntervalFraction, type Interval } from '@/domain/trackers/interval';
+import { getIntervalFraction, type Interval } from '@/domain/trackers/chart/interval';
 
 /** Maps days and display values to the area of a canvas inside its padding. */
 export type PlotFrame = {

@@ -2,7 +2,7 @@ import { Circle, DashPathEffect } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { Line } from 'victory-native';
 
-import type { Projection } from '@/domain/trackers/projection';
+import type { Projection } from '@/domain/trackers/series/projection';
 
 import { convertDayToX, convertValueToY, type PlotFrame } from './plot-frame';
 import { DOT_RADIUS, LINE_WIDTH } from './series-lines';

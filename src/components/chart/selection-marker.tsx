@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ChartPoint } from '@/domain/trackers/series';
+import type { ChartPoint } from '@/domain/trackers/series/series';
 import { PILL_RADIUS } from '@/theme/metrics';
 import type { ColorName } from '@/theme/themes';
 import { useTheme } from '@/theme/use-theme';

@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
 
-import { downsampleSeries } from '@/domain/trackers/downsample-series';
-import { getEnclosingInterval, padInterval } from '@/domain/trackers/interval';
+import { getEnclosingInterval, padInterval } from '@/domain/trackers/chart/interval';
 import type { Measurement } from '@/domain/trackers/reading';
-import { createSeries } from '@/domain/trackers/series';
+import { downsampleSeries } from '@/domain/trackers/series/downsample-series';
+import { createSeries } from '@/domain/trackers/series/series';
 import type { TrackerUnit } from '@/domain/trackers/tracker';
 import type { ColorName } from '@/theme/themes';
 

@@ -2,8 +2,8 @@ import type { FormatOptions } from '../numbers/format-options';
 import { getDisplayText, getSpokenText } from '../units/formatted-quantity';
 import { computeChange } from './change';
 import { formatDifference } from './format-tracker-value';
-import type { Projection } from './projection';
-import type { ChartPoint } from './series';
+import type { Projection } from './series/projection';
+import type { ChartPoint } from './series/series';
 import type { Tracker } from './tracker';
 import { convertToDisplayValue } from './tracker-unit';
 

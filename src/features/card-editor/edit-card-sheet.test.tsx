@@ -1,8 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildConverterCard, buildState } from '@testing/builders';
-import { chooseCardMenuItem, getCardLabels } from '@testing/dashboard-screen';
 import { pressButton, pressControl } from '@testing/press-control';
+import { chooseCardMenuItem, getCardLabels } from '@testing/screens/dashboard-screen';
 import { renderAppWithState } from '@testing/stored-state';
 
 async function renderEditCard() {

@@ -2,8 +2,8 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildReading, buildState, buildTracker } from '@testing/builders';
 import { buildNumberedCards, buildNumberedTrackers } from '@testing/dashboard-builders';
-import { getCardLabels, getCardTitles } from '@testing/dashboard-screen';
 import { doublePressButton, pressButton, pressControl } from '@testing/press-control';
+import { getCardLabels, getCardTitles } from '@testing/screens/dashboard-screen';
 import { readStoredState, renderAppWithState } from '@testing/stored-state';
 
 function renderNewCard(state = buildState()) {

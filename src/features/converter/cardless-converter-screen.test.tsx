@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { getCardLabels, getCardTitles } from '@testing/dashboard-screen';
 import { doublePressButton, pressButton } from '@testing/press-control';
 import { pressKeys } from '@testing/press-keys';
 import { renderApp } from '@testing/render-app';
+import { getCardLabels, getCardTitles } from '@testing/screens/dashboard-screen';
 
 beforeEach(async () => {
   await renderApp({ initialUrl: '/quick-convert' });

@@ -1,6 +1,6 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
-import { renderConverter } from '@testing/converter-actions';
+import { renderConverter } from '@testing/screens/converter-screen';
 
 test('copies the value with its symbol and an ASCII minus', async () => {
   const services = await renderConverter({ value: 273, fromUnitId: 'kelvin', toUnitId: 'celsius' });

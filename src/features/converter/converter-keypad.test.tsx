@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime } from '@testing/advance-time';
-import { renderConverter } from '@testing/converter-actions';
 import { createFakeLocale, createFakeServices } from '@testing/fake-services';
 import { pressKeys } from '@testing/press-keys';
+import { renderConverter } from '@testing/screens/converter-screen';
 
 function renderGermanConverter() {
   const locale = createFakeLocale({

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime } from '@testing/advance-time';
-import { renderConverter, selectPickerOption } from '@testing/converter-actions';
 import { dragPanGesture } from '@testing/gestures';
+import { renderConverter, selectPickerOption } from '@testing/screens/converter-screen';
 
 async function openUnitPicker() {
   await renderConverter({ value: 100, fromUnitId: 'celsius', toUnitId: 'kelvin' });

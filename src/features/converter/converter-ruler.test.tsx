@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { advanceTime } from '@testing/advance-time';
 import { buildConverterCard, buildState } from '@testing/builders';
-import { dragRuler, renderConverter } from '@testing/converter-actions';
 import { performAccessibilityAction } from '@testing/press-control';
 import { pressKeys } from '@testing/press-keys';
+import { dragRuler, renderConverter } from '@testing/screens/converter-screen';
 import { readStoredState, renderAppWithState } from '@testing/stored-state';
 
 const RULER_LABEL = 'Kilograms ruler';

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime } from '@testing/advance-time';
-import { renderConverter } from '@testing/converter-actions';
 import { pressKeys } from '@testing/press-keys';
 import { renderApp, restartApp } from '@testing/render-app';
+import { renderConverter } from '@testing/screens/converter-screen';
 import { readStoredState } from '@testing/stored-state';
 
 test.each([

@@ -2,10 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
 import { buildReading, buildTracker } from '@testing/builders';
-import { openCsvFile, renderCsvImport, readStoredValues } from '@testing/csv-import-screen';
 import { readCsvFixture } from '@testing/csv-results';
 import { describeOnPlatform } from '@testing/describe-on-platform';
 import { pressButton, pressControl } from '@testing/press-control';
+import { openCsvFile, renderCsvImport, readStoredValues } from '@testing/screens/csv-import-screen';
 
 describe('questions', () => {
   test.each([

@@ -1,9 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildReading } from '@testing/builders';
-import { openCsvFile, readStoredValues } from '@testing/csv-import-screen';
 import { readCsvFixture } from '@testing/csv-results';
 import { doublePressButton, pressButton, pressControl } from '@testing/press-control';
+import { openCsvFile, readStoredValues } from '@testing/screens/csv-import-screen';
 import { readStoredState } from '@testing/stored-state';
 
 const WITHINGS_CSV = readCsvFixture('withings.csv');

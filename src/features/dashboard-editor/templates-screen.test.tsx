@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildConverterCard, buildState } from '@testing/builders';
-import { getCardTitles } from '@testing/dashboard-screen';
 import { doublePressButton, pressButton } from '@testing/press-control';
 import { renderApp } from '@testing/render-app';
+import { getCardTitles } from '@testing/screens/dashboard-screen';
 import { readStoredState, renderAppWithState } from '@testing/stored-state';
 
 test('"Start from a template" fills the current dashboard', async () => {

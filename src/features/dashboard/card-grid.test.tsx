@@ -4,9 +4,9 @@ import { ScrollView } from 'react-native';
 import { advanceTime } from '@testing/advance-time';
 import { buildState, buildTracker, buildTrackerCard } from '@testing/builders';
 import { buildNumberedCards, buildNumberedDashboards } from '@testing/dashboard-builders';
-import { chooseCardMenuItem, getCard } from '@testing/dashboard-screen';
 import { dragPanGesture, fireLayout } from '@testing/gestures';
 import { performAccessibilityAction, pressButton } from '@testing/press-control';
+import { chooseCardMenuItem, getCard } from '@testing/screens/dashboard-screen';
 import { readStoredState, renderAppWithState } from '@testing/stored-state';
 
 const LAUNCH_ANIMATION_DURATION_MS = 500;

@@ -2,8 +2,8 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildReading, buildState, buildTracker, buildTrackerCard } from '@testing/builders';
 import { buildNumberedCards } from '@testing/dashboard-builders';
-import { chooseCardMenuItem, getCard, getCardTitles } from '@testing/dashboard-screen';
 import { doublePressButton, pressButton } from '@testing/press-control';
+import { chooseCardMenuItem, getCard, getCardTitles } from '@testing/screens/dashboard-screen';
 import { readStoredState, renderAppWithState } from '@testing/stored-state';
 
 const STATE = buildState({ cards: buildNumberedCards(['small', 'small', 'wide']) });

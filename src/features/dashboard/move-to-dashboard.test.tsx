@@ -2,8 +2,8 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildConverterCard, buildState } from '@testing/builders';
 import { buildNumberedCards, buildNumberedDashboards } from '@testing/dashboard-builders';
-import { chooseCardMenuItem, getCard, getCardTitles } from '@testing/dashboard-screen';
 import { pressButton } from '@testing/press-control';
+import { chooseCardMenuItem, getCard, getCardTitles } from '@testing/screens/dashboard-screen';
 import { readStoredState, renderAppWithState } from '@testing/stored-state';
 
 const CARDS = buildNumberedCards(['small', 'wide']);

@@ -3,10 +3,10 @@ import { DeviceEventEmitter } from 'react-native';
 
 import { buildState } from '@testing/builders';
 import { buildNumberedCards } from '@testing/dashboard-builders';
-import { dropCard, getCard, getCardTitles } from '@testing/dashboard-screen';
 import { describeOnPlatform } from '@testing/describe-on-platform';
 import { dragPanGesture } from '@testing/gestures';
 import { performAccessibilityAction, pressButton } from '@testing/press-control';
+import { dropCard, getCard, getCardTitles } from '@testing/screens/dashboard-screen';
 import { renderAppWithState } from '@testing/stored-state';
 
 const STATE = buildState({ cards: buildNumberedCards(['large', 'small', 'wide']) });

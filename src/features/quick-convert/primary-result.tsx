@@ -17,7 +17,7 @@ import { useDelayedAnnouncement } from '@/hooks/use-delayed-announcement';
 import { CARD_PADDING } from '@/theme/metrics';
 
 import { ResultButton } from './result-button';
-import { useResult } from './use-result';
+import { useMatchResult } from './use-match-result';
 
 type PrimaryResultProps = { match: QueryMatch; assumedName: string | null };
 
@@ -26,7 +26,7 @@ const REGULAR_LAYOUT = { valueFontSize: 56, illustrationSize: 64, paddingVertica
 const COMPACT_LAYOUT = { valueFontSize: 40, illustrationSize: 46, paddingVertical: 10, gap: 6 };
 
 export function PrimaryResult({ match, assumedName }: PrimaryResultProps): ReactElement {
-  const result = useResult(match);
+  const result = useMatchResult(match);
   const { contentWidth } = useCardDimensions('wide');
   const { valueFontSize, illustrationSize, ...spacing } = useIsShortWindow()
     ? COMPACT_LAYOUT

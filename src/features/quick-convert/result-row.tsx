@@ -13,7 +13,7 @@ import { getSpokenText } from '@/domain/units/formatted-quantity';
 import { getUnit } from '@/domain/units/units';
 import { CARD_PADDING, MIN_TOUCH_SIZE } from '@/theme/metrics';
 
-import { useResult } from './use-result';
+import { useMatchResult } from './use-match-result';
 
 type ResultRowProps = {
   match: QueryMatch;
@@ -24,7 +24,7 @@ type ResultRowProps = {
 const BUTTONS_WIDTH = 2 * MIN_TOUCH_SIZE;
 
 export function ResultRow({ match, caption }: ResultRowProps): ReactElement {
-  const result = useResult(match);
+  const result = useMatchResult(match);
   const { contentWidth } = useCardDimensions('wide');
   const spokenValue = getSpokenText(result.to);
   return (

@@ -5,8 +5,8 @@ import { dragPanGesture } from '@testing/gestures';
 import { pickDateTime } from '@testing/pick-date-time';
 import { doublePressButton, pressButton } from '@testing/press-control';
 import { pressKeys } from '@testing/press-keys';
+import { readStoredReadings, renderTracker } from '@testing/screens/tracker-screen';
 import { buildTrackerInUnit } from '@testing/tracker-fixtures';
-import { readStoredReadings, renderTracker } from '@testing/tracker-screen';
 
 const NEW_READING_URL = '/reading-editor?trackerId=tracker-1';
 const READING = buildReading({ id: 'reading-1', takenAt: '2027-01-08T07:00:00Z', valueBase: 80 });

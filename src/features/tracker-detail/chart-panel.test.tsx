@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { buildReading } from '@testing/builders';
 import { dragPanGesture, fireGesture } from '@testing/gestures';
 import { pressButton, pressControl } from '@testing/press-control';
+import { findChartNodes, getChart, renderTracker } from '@testing/screens/tracker-screen';
 import { buildReadings } from '@testing/tracker-fixtures';
-import { findChartNodes, getChart, renderTracker } from '@testing/tracker-screen';
 
 const readings = [
   buildReading({ takenAt: '2024-03-15T07:30:00Z', valueBase: 90, note: 'first day' }),

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { SegmentedControl, type SegmentOption } from '@/components/segmented-control';
 import { Surface, SURFACE_BORDER_WIDTH } from '@/components/surface';
 import { useContentWidth, useIsShortWindow } from '@/components/use-window-layout';
-import type { ChartRange } from '@/domain/trackers/chart-period';
-import type { Projection } from '@/domain/trackers/projection';
+import type { ChartRange } from '@/domain/trackers/chart/chart-period';
+import type { Projection } from '@/domain/trackers/series/projection';
 import type { TrackerDisplay } from '@/domain/trackers/tracker-display';
 
 import { EmptyPeriod } from './empty-period';

@@ -6,7 +6,7 @@ import {
   getViewContainingDay,
   type ChartRange,
   type ChartView,
-} from '@/domain/trackers/chart-period';
+} from '@/domain/trackers/chart/chart-period';
 import { getReadingDay } from '@/domain/trackers/local-time';
 import type { TrackerDisplay } from '@/domain/trackers/tracker-display';
 

@@ -6,7 +6,7 @@ import { QuantityText } from '@/components/quantity/quantity-text';
 import { useContentWidth } from '@/components/use-window-layout';
 import { formatReadingValue } from '@/domain/trackers/format-tracker-value';
 import { formatGoalProgress } from '@/domain/trackers/goal';
-import type { SeriesPoint } from '@/domain/trackers/series';
+import type { SeriesPoint } from '@/domain/trackers/series/series';
 import type { TrackerDisplay } from '@/domain/trackers/tracker-display';
 import { getSpokenText } from '@/domain/units/formatted-quantity';
 

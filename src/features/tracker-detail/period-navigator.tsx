@@ -10,7 +10,7 @@ import {
   hasReadingsBefore,
   type ChartPeriod,
   type ChartView,
-} from '@/domain/trackers/chart-period';
+} from '@/domain/trackers/chart/chart-period';
 import { formatDateRange } from '@/domain/trackers/format-date';
 import type { TrackerDisplay } from '@/domain/trackers/tracker-display';
 import { MIN_TOUCH_SIZE } from '@/theme/metrics';

@@ -5,7 +5,7 @@ import { QuantityText } from '@/components/quantity/quantity-text';
 import { Text } from '@/components/text';
 import { useIsLargeText } from '@/components/use-window-layout';
 import { formatSignedChange } from '@/domain/trackers/change';
-import type { ChartPlot } from '@/domain/trackers/chart-model';
+import type { ChartPlot } from '@/domain/trackers/chart/chart-model';
 import { formatDisplayValue } from '@/domain/trackers/format-tracker-value';
 import type { TrackerDisplay } from '@/domain/trackers/tracker-display';
 import { getSpokenText, UNDEFINED_QUANTITY } from '@/domain/units/formatted-quantity';

@@ -5,12 +5,12 @@ import { ListRow } from '@/components/list/list-row';
 import { SegmentedControl, type SegmentOption } from '@/components/segmented-control';
 import { Text } from '@/components/text';
 import { Toggle } from '@/components/toggle';
-import { describeProjection } from '@/domain/trackers/describe-projection';
+import { describeProjection } from '@/domain/trackers/series/describe-projection';
 import {
   hasReadingsBeforeWindow,
   PROJECTION_WINDOW_DAY_COUNT,
   type Projection,
-} from '@/domain/trackers/projection';
+} from '@/domain/trackers/series/projection';
 import type { ProjectionHorizon } from '@/domain/trackers/tracker';
 import type { TrackerDisplay } from '@/domain/trackers/tracker-display';
 import { useAppDispatch } from '@/store/store-hooks';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { renderTracker } from '@testing/screens/tracker-screen';
 import { buildReadings } from '@testing/tracker-fixtures';
-import { renderTracker } from '@testing/tracker-screen';
 
 test('leaves taps to its unit picker while the keyboard is open', async () => {
   await renderTracker({ readings: buildReadings({ '2027-01-09': 80 }) });

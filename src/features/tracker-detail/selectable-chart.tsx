@@ -7,9 +7,9 @@ import { convertXToDay } from '@/components/chart/plot-frame';
 import { SelectionMarker } from '@/components/chart/selection-marker';
 import { TrackerChart } from '@/components/chart/tracker-chart';
 import { useStableCallback } from '@/components/use-stable-callback';
-import type { ChartPlot } from '@/domain/trackers/chart-model';
-import { describeChart } from '@/domain/trackers/describe-chart';
-import { findNearestPoint, type SeriesPoint } from '@/domain/trackers/series';
+import type { ChartPlot } from '@/domain/trackers/chart/chart-model';
+import { describeChart } from '@/domain/trackers/chart/describe-chart';
+import { findNearestPoint, type SeriesPoint } from '@/domain/trackers/series/series';
 import type { TrackerDisplay } from '@/domain/trackers/tracker-display';
 
 type SelectableChartProps = {

@@ -5,10 +5,10 @@ import { changeAppState } from '@testing/app-state';
 import { buildState, buildTracker } from '@testing/builders';
 import { NOW } from '@testing/now';
 import { pressButton, pressSheetButton } from '@testing/press-control';
+import { findChartNodes, renderTracker } from '@testing/screens/tracker-screen';
 import { readStoredState, renderAppWithState } from '@testing/stored-state';
 import { setTimeZone } from '@testing/time-zone';
 import { buildReadings } from '@testing/tracker-fixtures';
-import { findChartNodes, renderTracker } from '@testing/tracker-screen';
 
 import { generateReadings } from '../../../dev/demo-data/generate-readings';
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
 import { ListSection } from '@/components/list/list-section';
 import { ActionBar } from '@/components/screen/action-bar';
-import { computeProjection, createRecentSeries } from '@/domain/trackers/projection';
+import { computeProjection, createRecentSeries } from '@/domain/trackers/series/projection';
 import type { TrackerDisplay } from '@/domain/trackers/tracker-display';
 import { GRID_GAP } from '@/theme/metrics';
 

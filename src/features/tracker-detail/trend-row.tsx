@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ListRow } from '@/components/list/list-row';
 import { Toggle } from '@/components/toggle';
 import { formatEstimate } from '@/domain/trackers/format-tracker-value';
-import type { SeriesPoint } from '@/domain/trackers/series';
+import type { SeriesPoint } from '@/domain/trackers/series/series';
 import type { TrackerDisplay } from '@/domain/trackers/tracker-display';
 import { getDisplayText } from '@/domain/units/formatted-quantity';
 import { useAppDispatch } from '@/store/store-hooks';

@@ -1,14 +1,14 @@
 import { useMemo, useState } from 'react';
 
-import { createChartModel, type ChartModel } from '@/domain/trackers/chart-model';
+import { createChartModel, type ChartModel } from '@/domain/trackers/chart/chart-model';
 import {
   getDefaultView,
   getViewContainingDay,
   type ChartRange,
   type ChartView,
-} from '@/domain/trackers/chart-period';
-import type { Projection } from '@/domain/trackers/projection';
-import type { SeriesPoint } from '@/domain/trackers/series';
+} from '@/domain/trackers/chart/chart-period';
+import type { Projection } from '@/domain/trackers/series/projection';
+import type { SeriesPoint } from '@/domain/trackers/series/series';
 import type { TrackerDisplay } from '@/domain/trackers/tracker-display';
 import { useHaptics } from '@/hooks/use-haptics';
 

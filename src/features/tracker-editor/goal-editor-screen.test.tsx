@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '@testing/press-control';
 import { pressKeys } from '@testing/press-keys';
+import { renderTracker } from '@testing/screens/tracker-screen';
 import { readStoredState } from '@testing/stored-state';
 import { buildReadings } from '@testing/tracker-fixtures';
-import { renderTracker } from '@testing/tracker-screen';
 
 const initialUrl = '/goal-editor?trackerId=tracker-1';
 

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton, pressControl } from '@testing/press-control';
+import { renderTracker } from '@testing/screens/tracker-screen';
 import { readStoredState } from '@testing/stored-state';
 import { buildTrackerInUnit } from '@testing/tracker-fixtures';
-import { renderTracker } from '@testing/tracker-screen';
 
 const initialUrl = '/tracker-editor?trackerId=tracker-1';
 

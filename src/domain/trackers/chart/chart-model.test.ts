@@ -5,10 +5,10 @@ import { NOW } from '@testing/now';
 import { setTimeZone } from '@testing/time-zone';
 import { buildReadings, parseDay, TODAY } from '@testing/tracker-fixtures';
 
-import { generateReadings } from '../../../dev/demo-data/generate-readings';
+import { generateReadings } from '../../../../dev/demo-data/generate-readings';
+import { createReadingTime } from '../local-time';
 import { createChartModel } from './chart-model';
 import { getViewContainingDay } from './chart-period';
-import { createReadingTime } from './local-time';
 
 function createModel(readings, { range = '1m', periodIndex = 0, ...request } = {}) {
   const view = { range, periodIndex };

@@ -1,8 +1,8 @@
-import { DAY_MS, getFractionalDay } from './local-time';
-import type { Measurement } from './reading';
-import { findFirstIndexFrom } from './sorted-readings';
-import type { TrackerUnit } from './tracker';
-import { convertToDisplayValue } from './tracker-unit';
+import { DAY_MS, getFractionalDay } from '../local-time';
+import type { Measurement } from '../reading';
+import { findFirstIndexFrom } from '../sorted-readings';
+import type { TrackerUnit } from '../tracker';
+import { convertToDisplayValue } from '../tracker-unit';
 
 /** `day` is fractional, and `value` is in the display unit. */
 export type ChartPoint = { day: number; value: number };

@@ -1,10 +1,10 @@
 import type { Reading } from '@/domain/trackers/reading';
 import type { Tracker } from '@/domain/trackers/tracker';
 
-import { buildState, buildTracker } from './builders';
-import type { FakeServices } from './fake-services';
-import { pressButton } from './press-control';
-import { readStoredState, renderAppWithState } from './stored-state';
+import { buildState, buildTracker } from '../builders';
+import type { FakeServices } from '../fake-services';
+import { pressButton } from '../press-control';
+import { readStoredState, renderAppWithState } from '../stored-state';
 
 type ImportSetup = { trackers?: Tracker[]; readings?: Reading[]; href?: string };
 

@@ -1,8 +1,8 @@
 import { format } from 'date-fns/format';
 
-import { formatDayAndMonth, type DateOptions } from './format-date';
+import { formatDayAndMonth, type DateOptions } from '../format-date';
+import { convertDayToDate, DAY_MS } from '../local-time';
 import type { Interval } from './interval';
-import { convertDayToDate, DAY_MS } from './local-time';
 import { getDecimalStep } from './value-axis';
 
 export type TimeTick = { day: number; label: string };

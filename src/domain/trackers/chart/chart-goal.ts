@@ -1,6 +1,6 @@
+import type { Tracker } from '../tracker';
+import { convertToDisplayValue } from '../tracker-unit';
 import { getEnclosingInterval, padInterval, type Interval } from './interval';
-import type { Tracker } from './tracker';
-import { convertToDisplayValue } from './tracker-unit';
 
 /** `value` is in the display unit. */
 export type ChartGoal = { value: number; position: 'on-scale' | 'above' | 'below' };

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 
 import { AUTO_FORMAT } from '@testing/format-options';
 
-import { formatRulerLabel } from '../ruler/ruler-scale';
-import { getUnit, UNITS } from '../units/units';
+import { formatRulerLabel } from '../../ruler/ruler-scale';
+import { getUnit, UNITS } from '../../units/units';
 import { createValueAxis } from './value-axis';
 
 test.each([

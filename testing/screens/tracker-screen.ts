@@ -4,10 +4,10 @@ import type { ReactTestInstance } from 'react-test-renderer';
 import type { Reading } from '@/domain/trackers/reading';
 import type { Tracker } from '@/domain/trackers/tracker';
 
-import { buildState, buildTracker, buildTrackerCard } from './builders';
-import type { FakeServices } from './fake-services';
-import { NOW } from './now';
-import { readStoredState, renderAppWithState } from './stored-state';
+import { buildState, buildTracker, buildTrackerCard } from '../builders';
+import type { FakeServices } from '../fake-services';
+import { NOW } from '../now';
+import { readStoredState, renderAppWithState } from '../stored-state';
 
 type RenderTrackerOptions = Parameters<typeof renderAppWithState>[1] & {
   tracker?: Partial<Tracker>;

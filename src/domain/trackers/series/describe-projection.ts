@@ -1,10 +1,10 @@
-import { getDisplayText } from '../units/formatted-quantity';
-import { formatApproximateDuration } from './format-approximate-duration';
-import { formatInlineDate } from './format-date';
-import { formatEstimate } from './format-tracker-value';
-import { computeDaysToGoal } from './goal';
+import { getDisplayText } from '../../units/formatted-quantity';
+import { formatApproximateDuration } from '../format-approximate-duration';
+import { formatInlineDate } from '../format-date';
+import { formatEstimate } from '../format-tracker-value';
+import { computeDaysToGoal } from '../goal';
+import type { TrackerDisplay } from '../tracker-display';
 import type { Projection } from './projection';
-import type { TrackerDisplay } from './tracker-display';
 
 /** "About 78 kg by 22 Jan", then "Goal in about 2 weeks" when the line heads for the goal. */
 export function describeProjection(projection: Projection, display: TrackerDisplay): string[] {

@@ -1,5 +1,5 @@
-import { removeFloatingPointNoise } from '../numbers/decimal-text';
-import { getUnitFields, type DisplayUnit } from '../units/unit-definition';
+import { removeFloatingPointNoise } from '../../numbers/decimal-text';
+import { getUnitFields, type DisplayUnit } from '../../units/unit-definition';
 import { padInterval, type Interval } from './interval';
 
 export type ValueAxis = Interval & { tickValues: number[] };

@@ -28,7 +28,7 @@ type MatchResult = {
 };
 
 /** The text and the actions of one result. */
-export function useResult(match: QueryMatch): MatchResult {
+export function useMatchResult(match: QueryMatch): MatchResult {
   const { source, toUnitId, ingredientId } = match;
   const { regionCode } = useLocale();
   const formatOptions = useNumberFormat();

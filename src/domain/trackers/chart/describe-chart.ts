@@ -1,10 +1,10 @@
-import { formatCount } from '../numbers/format-count';
-import { getSpokenText } from '../units/formatted-quantity';
+import { formatCount } from '../../numbers/format-count';
+import { getSpokenText } from '../../units/formatted-quantity';
+import { formatInlineDate } from '../format-date';
+import { formatDisplayValue } from '../format-tracker-value';
+import type { ChartPoint } from '../series/series';
+import type { TrackerDisplay } from '../tracker-display';
 import type { ChartPlot } from './chart-model';
-import { formatInlineDate } from './format-date';
-import { formatDisplayValue } from './format-tracker-value';
-import type { ChartPoint } from './series';
-import type { TrackerDisplay } from './tracker-display';
 
 /** What a screen reader says for a chart. */
 export function describeChart(plot: ChartPlot, display: TrackerDisplay): string {

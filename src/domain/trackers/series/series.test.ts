@@ -2,7 +2,7 @@ import { buildTracker } from '@testing/builders';
 import { NOW } from '@testing/now';
 import { buildReadings, buildTrackerInUnit, parseDay, TODAY } from '@testing/tracker-fixtures';
 
-import { generateReadings } from '../../../dev/demo-data/generate-readings';
+import { generateReadings } from '../../../../dev/demo-data/generate-readings';
 import { createPeriodSeries, createSeries, findNearestPoint } from './series';
 
 test.each([

@@ -2,7 +2,7 @@ import { buildReading, buildTracker } from '@testing/builders';
 import { setTimeZone } from '@testing/time-zone';
 import { buildReadings, buildTrackerInUnit } from '@testing/tracker-fixtures';
 
-import { createReadingTime } from './local-time';
+import { createReadingTime } from '../local-time';
 import { computeDailySlope } from './regression';
 import { createSeries } from './series';
 

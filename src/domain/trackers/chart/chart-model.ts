@@ -1,15 +1,15 @@
+import { DAYS_PER_WEEK } from '../local-time';
+import type { Measurement } from '../reading';
+import { downsampleSeries } from '../series/downsample-series';
+import { findExtremes, type Extremes } from '../series/extremes';
+import type { Projection } from '../series/projection';
+import { computeDailySlope } from '../series/regression';
+import { createPeriodSeries, createSeries, type SeriesPoint } from '../series/series';
+import type { Tracker } from '../tracker';
+import { getDisplayUnit, getMinimumDisplayValue } from '../tracker-unit';
 import { extendTowardGoal, locateGoal, type ChartGoal } from './chart-goal';
 import { getChartPeriod, type ChartPeriod, type ChartView } from './chart-period';
-import { downsampleSeries } from './downsample-series';
-import { findExtremes, type Extremes } from './extremes';
 import { getEnclosingInterval, type Interval } from './interval';
-import { DAYS_PER_WEEK } from './local-time';
-import type { Projection } from './projection';
-import type { Measurement } from './reading';
-import { computeDailySlope } from './regression';
-import { createPeriodSeries, createSeries, type SeriesPoint } from './series';
-import type { Tracker } from './tracker';
-import { getDisplayUnit, getMinimumDisplayValue } from './tracker-unit';
 import { createValueAxis, type ValueAxis } from './value-axis';
 
 type ChartRequest = {

@@ -2,11 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { TICK_SPACING } from '@/components/ruler/ruler-metrics';
 
-import { advanceTime, TRANSITION_DURATION_MS } from './advance-time';
-import { buildConverterCard, buildState } from './builders';
-import { createFakeServices, type FakeServices } from './fake-services';
-import { dragPanGesture } from './gestures';
-import { renderAppWithState } from './stored-state';
+import { advanceTime, TRANSITION_DURATION_MS } from '../advance-time';
+import { buildConverterCard, buildState } from '../builders';
+import { createFakeServices, type FakeServices } from '../fake-services';
+import { dragPanGesture } from '../gestures';
+import { renderAppWithState } from '../stored-state';
 
 /** Stores one card, and starts the app in its converter. */
 export function renderConverter(

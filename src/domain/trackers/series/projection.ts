@@ -1,9 +1,9 @@
-import { hasReadingsBefore } from './chart-period';
-import type { Measurement } from './reading';
+import { hasReadingsBefore } from '../chart/chart-period';
+import type { Measurement } from '../reading';
+import type { ProjectionHorizon, TrackerUnit } from '../tracker';
+import { getMinimumDisplayValue } from '../tracker-unit';
 import { computeDailySlope } from './regression';
 import { createPeriodSeries, type ChartPoint, type SeriesPoint } from './series';
-import type { ProjectionHorizon, TrackerUnit } from './tracker';
-import { getMinimumDisplayValue } from './tracker-unit';
 
 export type Projection = {
   /** In the display unit per day. */

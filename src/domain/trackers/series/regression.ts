@@ -1,4 +1,4 @@
-import { DAY_MS, DAYS_PER_WEEK } from './local-time';
+import { DAY_MS, DAYS_PER_WEEK } from '../local-time';
 import { getCalendarDaySpan, type SeriesPoint } from './series';
 
 /** The least-squares slope per day. Null if `series` spans less than 7 calendar days. */

@@ -1,5 +1,5 @@
-import { DAYS_PER_WEEK, getLocalDay, getReadingDay } from './local-time';
-import type { Reading, ReadingTime } from './reading';
+import { DAYS_PER_WEEK, getLocalDay, getReadingDay } from '../local-time';
+import type { Reading, ReadingTime } from '../reading';
 
 export type ChartRange = '1m' | '3m' | '1y' | 'all';
 

@@ -2,7 +2,7 @@ import { act, screen, userEvent, within } from '@testing-library/react-native';
 import Sortable from 'react-native-sortables';
 import type { ReactTestInstance } from 'react-test-renderer';
 
-import { pressSheetButton } from './press-control';
+import { pressSheetButton } from '../press-control';
 
 /** The sentence that a screen reader speaks for each mounted card, in order. */
 export function getCardLabels(): string[] {
