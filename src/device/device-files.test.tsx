@@ -24,12 +24,10 @@ describe('pickFile', () => {
   beforeEach(() => {
     const file = new File(Paths.cache, 'picked');
     file.write('abc');
-    jest
-      .mocked(getDocumentAsync)
-      .mockResolvedValue({
-        canceled: false,
-        assets: [{ name: 'backup.json', uri: file.uri, lastModified: 0 }],
-      });
+    jest.mocked(getDocumentAsync).mockResolvedValue({
+      canceled: false,
+      assets: [{ name: 'backup.json', uri: file.uri, lastModified: 0 }],
+    });
   });
 
   test('gives the bytes of the picked file', async () => {
