@@ -69,6 +69,8 @@ test('one reading', async ({ page }) => {
 
 test('only old readings', async ({ page }) => {
   await openTracker(page, { readings: WEIGHT_READINGS.slice(-200, -150) });
+  await captureState(page, 'tracker-old-readings');
+  await tapControl(page, 'radio', '1 month');
   await captureState(page, 'tracker-empty-range');
   await scrollToText(page, 'Lowest');
   await captureState(page, 'tracker-projection-disabled');

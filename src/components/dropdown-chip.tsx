@@ -20,13 +20,16 @@ type DropdownChipProps = {
   onPress: () => void;
 };
 
+/** A longer value is set smaller, so that it fits a 320-point screen. */
+const LONG_VALUE_LENGTH = 22;
+
 export function DropdownChip({ label, value, color, onPress }: DropdownChipProps): ReactElement {
   const theme = useTheme();
   return (
     <Touchable aria-label={`${label}: ${value}`} onPress={onPress} style={styles.target}>
       <View style={[styles.chip, { backgroundColor: getTintColor(theme, color) }]}>
         <Text
-          variant="bodyMedium"
+          variant={value.length > LONG_VALUE_LENGTH ? 'control' : 'bodyMedium'}
           color={color}
           numberOfLines={1}
           adjustsFontSizeToFit

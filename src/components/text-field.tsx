@@ -20,6 +20,8 @@ export function TextField({ label, errorMessage, ...inputProps }: TextFieldProps
   return (
     <View>
       <SectionLabel>{label}</SectionLabel>
+      {/* Above the input, the error is in view whenever the input has been scrolled to. */}
+      {errorMessage ? <ErrorText message={errorMessage} style={styles.error} /> : null}
       <TextInput
         aria-label={label}
         returnKeyType="done"
@@ -34,7 +36,6 @@ export function TextField({ label, errorMessage, ...inputProps }: TextFieldProps
           },
         ]}
       />
-      {errorMessage ? <ErrorText message={errorMessage} style={styles.error} /> : null}
     </View>
   );
 }
@@ -46,5 +47,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: CONTROL_RADIUS,
   },
-  error: { marginTop: 6, marginHorizontal: 2 },
+  error: { marginTop: -4, marginBottom: 6, marginHorizontal: 2 },
 });

@@ -33,7 +33,9 @@ type CardValueProps = {
   color?: ColorName;
 };
 
+const WIDE_VALUE_FONT_SIZE = 40;
 const SIGN_COLUMN_WIDTH = 32;
+const MIN_DIMENSION_LINE_WIDTH = 96;
 
 /** `RelationSign` shows an approximation, so the value does not repeat it. */
 function CardValue({ quantity, ...textProps }: CardValueProps): ReactElement {
@@ -78,14 +80,26 @@ export function WideCardValues({ from, to, color, width }: CardValuesProps): Rea
   const fromWidth = estimateQuantityWidthInEm(from.quantity);
   const toWidth = estimateQuantityWidthInEm(to.quantity);
   const pointsPerEm = (width - SIGN_COLUMN_WIDTH) / (fromWidth + toWidth);
+  const gapWidth = width - (fromWidth + toWidth) * WIDE_VALUE_FONT_SIZE;
+  const sign = <RelationSign from={from} to={to} />;
   return (
     <View>
       <View style={styles.row}>
-        <CardValue quantity={from.quantity} fontSize={40} maxWidth={fromWidth * pointsPerEm} />
-        <RelationSign from={from} to={to} />
+        <CardValue
+          quantity={from.quantity}
+          fontSize={WIDE_VALUE_FONT_SIZE}
+          maxWidth={fromWidth * pointsPerEm}
+        />
+        {gapWidth < MIN_DIMENSION_LINE_WIDTH ? (
+          sign
+        ) : (
+          <View style={styles.gap}>
+            <DimensionLine>{sign}</DimensionLine>
+          </View>
+        )}
         <CardValue
           quantity={to.quantity}
-          fontSize={40}
+          fontSize={WIDE_VALUE_FONT_SIZE}
           maxWidth={toWidth * pointsPerEm}
           color={color}
         />
@@ -122,6 +136,7 @@ export function LargeCardValues({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 8 },
+  gap: { flex: 1, marginHorizontal: 6 },
   unitName: { flexShrink: 1 },
   sign: { fontSize: 20 },
   divider: { marginTop: 6 },

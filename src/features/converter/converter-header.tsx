@@ -67,7 +67,7 @@ export const ConverterHeader = memo(function ConverterHeader({
           onPress={onChooseIngredient}
           style={styles.ingredientButton}
         >
-          <Text variant="heading" numberOfLines={1} allowFontScaling={false}>
+          <Text variant="heading" numberOfLines={1} allowFontScaling={false} style={styles.title}>
             {titleText}
           </Text>
           <View style={styles.ingredientRow}>
@@ -93,6 +93,7 @@ export const ConverterHeader = memo(function ConverterHeader({
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: 6 },
   ingredientButton: { flexShrink: 1, height: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  title: { flexShrink: 0 },
   ingredientRow: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   ingredientName: { flexShrink: 1 },
 });
