@@ -58,7 +58,7 @@ export function Toggle({
         <Animated.View
           style={[
             styles.thumb,
-            { backgroundColor: LIGHT_THEME.colors.surface, boxShadow: shadows.floating },
+            { backgroundColor: LIGHT_THEME.colors.surface, boxShadow: shadows.card },
             thumbStyle,
           ]}
         />
