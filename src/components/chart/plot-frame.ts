@@ -9,6 +9,9 @@ export type PlotFrame = {
   values: Interval;
 };
 
+/** A point as victory-native takes it: `x` and `y` are on the canvas. */
+export type PlotPoint = { x: number; y: number; xValue: number; yValue: number };
+
 /** Padding for the dot on a point at the edge of the plot. */
 export const DOT_CLEARANCE = 7;
 
@@ -28,4 +31,13 @@ export function convertXToDay(x: number, frame: PlotFrame): number {
 export function convertValueToY(value: number, { height, padding, values }: PlotFrame): number {
   const plotHeight = height - padding.top - padding.bottom;
   return padding.top + (1 - getIntervalFraction(value, values)) * plotHeight;
+}
+
+export function createPlotPoint(day: number, value: number, frame: PlotFrame): PlotPoint {
+  return {
+    x: convertDayToX(day, frame),
+    y: convertValueToY(value, frame),
+    xValue: day,
+    yValue: value,
+  };
 }

@@ -4,7 +4,7 @@ import { Line } from 'victory-native';
 
 import type { Projection } from '@/domain/trackers/series/projection';
 
-import { convertDayToX, convertValueToY, type PlotFrame } from './plot-frame';
+import { createPlotPoint, type PlotFrame } from './plot-frame';
 import { DOT_RADIUS, LINE_WIDTH } from './series-lines';
 
 type ProjectionLineProps = {
@@ -23,20 +23,22 @@ export function ProjectionLine({
   lineColor,
   surfaceColor,
 }: ProjectionLineProps): ReactElement {
-  const points = (limitPoint ? [start, limitPoint, end] : [start, end]).map(({ day, value }) => ({
-    x: convertDayToX(day, frame),
-    y: convertValueToY(value, frame),
-    xValue: day,
-    yValue: value,
-  }));
-  const ringCenter = { x: convertDayToX(end.day, frame), y: convertValueToY(end.value, frame) };
+  const points = (limitPoint ? [start, limitPoint, end] : [start, end]).map(({ day, value }) =>
+    createPlotPoint(day, value, frame),
+  );
+  const ringCenter = createPlotPoint(end.day, end.value, frame);
   return (
     <>
       <Line points={points} color={lineColor} strokeWidth={LINE_WIDTH} strokeCap="round">
         <DashPathEffect intervals={DASH_INTERVALS} />
       </Line>
-      <Circle c={ringCenter} r={DOT_RADIUS} color={lineColor} />
-      <Circle c={ringCenter} r={DOT_RADIUS - RING_WIDTH} color={surfaceColor} />
+      <Circle cx={ringCenter.x} cy={ringCenter.y} r={DOT_RADIUS} color={lineColor} />
+      <Circle
+        cx={ringCenter.x}
+        cy={ringCenter.y}
+        r={DOT_RADIUS - RING_WIDTH}
+        color={surfaceColor}
+      />
     </>
   );
 }

@@ -1,14 +1,16 @@
 import { Circle, LinearGradient } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
-import { Area, Line, Scatter, type ChartBounds, type PointsArray } from 'victory-native';
+import { Area, Line, Scatter } from 'victory-native';
 
 import { applyOpacity } from '@/theme/apply-opacity';
 
+import { getPlotWidth, type PlotFrame, type PlotPoint } from './plot-frame';
+
 type SeriesLinesProps = {
-  readingPoints: PointsArray;
+  readingPoints: PlotPoint[];
   /** With a trend, the readings are drawn below it at reduced opacity. */
-  trendPoints: PointsArray | null;
-  bounds: ChartBounds;
+  trendPoints: PlotPoint[] | null;
+  frame: PlotFrame;
   lineColor: string;
   surfaceColor: string;
 };
@@ -24,22 +26,23 @@ const MIN_DOT_SPACING = 5;
 export function SeriesLines({
   readingPoints,
   trendPoints,
-  bounds,
+  frame,
   lineColor,
   surfaceColor,
 }: SeriesLinesProps): ReactElement {
   const mainPoints = trendPoints ?? readingPoints;
   const lastPoint = readingPoints.at(-1);
   const hasLines = readingPoints.length > 1;
-  const canFitDots = readingPoints.length * MIN_DOT_SPACING <= bounds.right - bounds.left;
+  const canFitDots = readingPoints.length * MIN_DOT_SPACING <= getPlotWidth(frame);
+  const bottomY = frame.height - frame.padding.bottom;
   const lineProps = { color: lineColor, strokeJoin: 'round', strokeCap: 'round' } as const;
   return (
     <>
       {hasLines && (
-        <Area points={mainPoints} y0={bounds.bottom}>
+        <Area points={mainPoints} y0={bottomY}>
           <LinearGradient
-            start={{ x: 0, y: bounds.top }}
-            end={{ x: 0, y: bounds.bottom }}
+            start={{ x: 0, y: frame.padding.top }}
+            end={{ x: 0, y: bottomY }}
             colors={[applyOpacity(lineColor, AREA_OPACITY), applyOpacity(lineColor, 0)]}
           />
         </Area>
@@ -61,7 +64,7 @@ export function SeriesLines({
         />
       )}
       {hasLines && <Line {...lineProps} points={mainPoints} strokeWidth={LINE_WIDTH} />}
-      {typeof lastPoint?.y === 'number' && (
+      {lastPoint && (
         <>
           <Circle cx={lastPoint.x} cy={lastPoint.y} r={DOT_RADIUS + 2} color={surfaceColor} />
           <Circle cx={lastPoint.x} cy={lastPoint.y} r={DOT_RADIUS} color={lineColor} />
