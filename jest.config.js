@@ -51,5 +51,6 @@ module.exports = {
   projects: [nodeProject, createPlatformProject('ios'), createPlatformProject('android')],
   // On a cold cache, the first test that renders a route also transpiles the app and its libraries.
   testTimeout: 180_000,
-  workerIdleMemoryLimit: '1.5GB',
+  // With a higher limit, a worker can miss Jest's 500 ms exit timeout, which prints a warning.
+  workerIdleMemoryLimit: '700MB',
 };
